@@ -1,0 +1,39 @@
+const { defineConfig } = require('eslint/config');
+
+const ban = (files, message, group) => ({
+  files,
+  ignores: ['**/*.test.*', '**/testing/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+const UI = ['**/screens/**', '**/components/**', '**/hooks/**', '**/navigation/**'];
+const PLATFORM = ['react', 'react-*', '@react-*/**', 'expo', 'expo-*', '@reduxjs/*'];
+
+module.exports = defineConfig([
+  require('eslint-config-expo/flat'),
+  { ignores: ['dist/**', '.cache/**', 'assets/generated/**', 'public/**', 'test-results/**'] },
+  { rules: { 'no-empty': 'error', 'import/namespace': 'off' } },
+
+  // Imports run one way: screens → stores → rules, and stores → services.
+  ban(['src/rules/**'], 'Rules are pure.', [...UI, ...PLATFORM, '**/stores/**', '**/services/**', 'node:*', 'ws']),
+  ban(['src/services/**'], 'Services know nothing of stores or screens.', [...UI, '**/stores/**']),
+  ban(['src/stores/**'], 'Stores know nothing of screens.', UI),
+  ban(['server/**'], 'The server imports only rules and content.', [
+    ...UI,
+    ...PLATFORM,
+    '**/stores/**',
+    '**/services/**',
+  ]),
+  {
+    files: ['src/{screens,components,hooks}/**'],
+    ignores: ['src/components/{Text,Press}.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'react-native', importNames: ['Text', 'Button', 'Alert'], message: 'Use src/components.' }],
+          patterns: [{ group: ['**/services/storage/**'], message: 'Screens reach storage through a store.' }],
+        },
+      ],
+    },
+  },
+]);

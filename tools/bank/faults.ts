@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { QuestionSchema, type Question } from '../../src/rules/bank/schema';
+import { contentWords, runsOf, similarity } from './words';
+
+const NEEDS_ITS_PLACE = /\b(of the above|of these|both (a|b) and|(option|choice|answer) [a-d])\b/i;
+const NEEDS_A_PICTURE = /\b(this (sign|signal|picture|diagram|marking)|in the (picture|diagram))\b/i;
+const TWIN_SIMILARITY = 0.6;
+const COPIED_RUN = 12;
+
+export interface Allowed {
+  rules: ReadonlySet<string>;
+  pictures: ReadonlySet<string>;
+}
+
+function ownFaults(q: Question, allowed: Allowed): string[] {
+  const parsed = v.safeParse(QuestionSchema, q);
+  if (!parsed.success) return parsed.issues.map((issue) => `${v.getDotPath(issue) ?? 'question'}: ${issue.message}`);
+  const checks: [boolean, string][] = [
+    [q.id.startsWith(`${q.rule.toLowerCase()}-`) && q.rule.startsWith(q.stateCode), 'id, rule and state disagree'],
+    [allowed.rules.has(q.rule), `${q.rule} is not a confirmed rule`],
+    [q.choices.length === 3, 'needs three choices'],
+    [new Set(q.choices.map((c) => c.toLowerCase())).size === q.choices.length, 'repeats a choice'],
+    [!q.choices.some((c) => NEEDS_ITS_PLACE.test(c)), 'a choice would not survive a shuffle'],
+    [q.imageKey === null || allowed.pictures.has(q.imageKey), `no picture is called ${q.imageKey}`],
+    [q.imageKey !== null || !NEEDS_A_PICTURE.test(q.text), 'speaks of a picture that it lacks'],
+  ];
+  return checks.flatMap(([holds, fault]) => (holds ? [] : [fault]));
+}
+
+function ruleFaults(questions: readonly Question[]): string[] {
+  const first = new Map<string, Question>();
+  return questions.flatMap((q) => {
+    const sibling = first.get(q.rule) ?? q;
+    first.set(q.rule, sibling);
+    const differing = (['topic', 'subject', 'tier', 'minors'] as const).filter((field) => q[field] !== sibling[field]);
+    return differing.map((field) => `${q.id}: ${field} differs from ${sibling.id}, on the same rule`);
+  });
+}
+
+function twinFaults(questions: readonly Question[]): string[] {
+  const gists = questions.map((q) => contentWords(`${q.text} ${q.choices[q.correctIndex]}`));
+  return questions.flatMap((q, i) =>
+    questions.slice(0, i).flatMap((other, j) => {
+      if (q.id === other.id) return [`${q.id}: id used twice`];
+      const differentPictures = q.imageKey && other.imageKey && q.imageKey !== other.imageKey;
+      if (q.retired || other.retired || differentPictures) return [];
+      return similarity(gists[i]!, gists[j]!) >= TWIN_SIMILARITY ? [`${q.id}: a twin of ${other.id}`] : [];
+    }),
+  );
+}
+
+export const faultsOf = (questions: readonly Question[], allowed: Allowed): string[] => [
+  ...questions.flatMap((q) => ownFaults(q, allowed).map((fault) => `${q.id}: ${fault}`)),
+  ...ruleFaults(questions),
+  ...twinFaults(questions),
+];
+
+export function copiedFrom(handbook: string, questions: readonly Question[]): string[] {
+  const theirs = new Set(runsOf(handbook, COPIED_RUN));
+  return questions.flatMap((q) => {
+    const ours = [...q.choices.map((choice) => `${q.text} ${choice}`), q.explanation];
+    const run = ours.flatMap((text) => runsOf(text, COPIED_RUN)).find((words) => theirs.has(words));
+    return run ? [`${q.id}: shares "${run}" with the handbook`] : [];
+  });
+}

@@ -1,0 +1,78 @@
+import type { Question } from '../../src/rules/bank/schema';
+import { contentWords } from './words';
+
+/** Rates each choice without knowing the rule. The guesser picks the best rated, at random among ties. */
+type Rater = (question: Question) => number[];
+
+const CAREFUL =
+  /\b(slow\w*|stop\w*|yield\w*|wait\w*|safe\w*|care\w*|cautio\w*|check\w*|look\w*|watch\w*|reduce|gradual\w*|gentl\w*|let|ready)\b/gi;
+const ABSOLUTE = /\b(always|never|only|all|any\w*|every\w*|none|nothing|must|no matter)\b/gi;
+
+const count = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+const shared = (a: string, b: string): number => [...contentWords(a)].filter((w) => contentWords(b).has(w)).length;
+const least =
+  (rate: Rater): Rater =>
+  (q) =>
+    rate(q).map((rating) => -rating);
+const middle =
+  (rate: Rater): Rater =>
+  (q) => {
+    const ratings = rate(q);
+    return ratings.map((r) => Number(r > Math.min(...ratings) && r < Math.max(...ratings)));
+  };
+
+const length: Rater = (q) => q.choices.map((choice) => choice.length);
+const size: Rater = (q) => {
+  const numbers = q.choices.map((choice) => Number(choice.replace(/,/g, '').match(/\d*\.?\d+/)?.[0]));
+  return numbers.some(Number.isNaN) ? numbers.map(() => 0) : numbers;
+};
+const careful: Rater = (q) => q.choices.map((choice) => count(choice, CAREFUL));
+const absolute: Rater = (q) => q.choices.map((choice) => count(choice, ABSOLUTE));
+const echo: Rater = (q) => q.choices.map((choice) => shared(choice, q.text));
+const likeTheRest: Rater = (q) => q.choices.map((c, i) => shared(c, q.choices.filter((_, j) => j !== i).join(' ')));
+
+const GUESSERS: Record<string, Rater> = {
+  longest: length,
+  'middle length': middle(length),
+  shortest: least(length),
+  'highest number': size,
+  'middle number': middle(size),
+  'lowest number': least(size),
+  'most careful': careful,
+  'no absolutes': least(absolute),
+  'echoes the question': echo,
+  'most like the other choices': likeTheRest,
+  'first choice': (q) => q.choices.map((_, index) => -index),
+};
+
+export interface Guess {
+  name: string;
+  /** Questions on which the guesser prefers some choice. Elsewhere it scores chance, which would only dilute it. */
+  applies: number;
+  /** Points above (or below) chance on those questions. */
+  edge: number;
+  hits: string[];
+  misses: string[];
+}
+
+export function guess(questions: readonly Question[]): Guess[] {
+  return Object.entries(GUESSERS).map(([name, rate]) => {
+    const hits: string[] = [];
+    const misses: string[] = [];
+    let gain = 0;
+    for (const question of questions) {
+      const ratings = rate(question);
+      const picks = ratings.flatMap((rating, index) => (rating === Math.max(...ratings) ? [index] : []));
+      if (picks.length === ratings.length) continue;
+      const hit = picks.includes(question.correctIndex);
+      (hit ? hits : misses).push(question.id);
+      gain += Number(hit) / picks.length - 1 / ratings.length;
+    }
+    const applies = hits.length + misses.length;
+    return { name, applies, edge: applies ? (100 * gain) / applies : 0, hits, misses };
+  });
+}
+
+/** A guesser that applies to a handful of questions cannot land nearer to chance than one question's worth. */
+export const isTooGood = ({ edge, applies }: Guess, limit: number): boolean =>
+  Math.abs(edge) > Math.max(limit, 100 / applies);
