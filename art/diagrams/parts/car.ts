@@ -1,0 +1,53 @@
+import { COLOR, LAMP } from './palette';
+import { type Art, at, bothSides, circle, faded, mirrored, rays, rect, shape, slab } from './shapes';
+import { words } from './words';
+
+export type Side = 'left' | 'right';
+type CarOptions = { blinker?: Side; braking?: boolean };
+
+const BODY = 'M-15 -15Q-15 -27 -5 -27H5Q15 -27 15 -15V19Q15 27 7 27H-7Q-15 27 -15 19Z';
+
+/** A turn signal flashing at a vehicle's right side. */
+export const blinkerFlash = (): Art => [
+  faded(0.35, circle(0, 0, 7, LAMP.yellow)),
+  circle(0, 0, 4.4, LAMP.yellow),
+  circle(0, 0, 1.9, COLOR.white),
+  rays([45, 90, 135], 8, 12, LAMP.yellow, 2.2),
+];
+
+function blinkers(side: Side): Art {
+  const right = [at(13, -22, blinkerFlash()), at(13, 23, blinkerFlash())];
+  return side === 'right' ? right : mirrored(right);
+}
+
+const brakeLight = (): Art => [faded(0.45, circle(9, 27, 6.5, LAMP.red)), rect(4.5, 23.5, 9, 4.5, LAMP.red, 2)];
+
+/** 30 wide and 54 long, centred on the origin. */
+const car = (color: string, { blinker, braking }: CarOptions): Art => [
+  faded(0.22, slab(34, 58, COLOR.ink, 12)),
+  bothSides(rect(13, -9, 5, 3.2, color, 1.5)),
+  shape(BODY, color),
+  shape('M-12 -11.5Q0 -17 12 -11.5L10 -3Q0 -5.5 -10 -3Z', COLOR.glass),
+  shape('M-9.5 15Q0 16.5 9.5 15L10.5 19.5Q0 22 -10.5 19.5Z', COLOR.glass),
+  bothSides([
+    shape('M5.5 -26Q12 -25.5 13.4 -20L6.5 -21.8Z', color === COLOR.white ? COLOR.yellow : COLOR.headlight),
+    braking ? brakeLight() : rect(6, 24, 6.5, 2.4, COLOR.red, 1.2),
+  ]),
+  blinker ? blinkers(blinker) : '',
+];
+
+export const yourCar = (options: CarOptions = {}): Art => [
+  car(COLOR.blue, options),
+  at(0, 6, words('YOU', 8.2, COLOR.white)),
+];
+
+export const orangeCar = (options: CarOptions = {}) => car(COLOR.orange, options);
+
+export const whiteCar = (options: CarOptions = {}) => car(COLOR.white, options);
+
+/** Your car with its tires showing, larger than life so that the steering reads when small. */
+export function steeredCar(toward: Side): Art {
+  const tire = [slab(8.4, 18.4, COLOR.white, 3.2), slab(6.4, 16.4, COLOR.ink, 2.3)];
+  const angle = toward === 'right' ? 35 : -35;
+  return [yourCar(), [-15.5, 15.5].map((x) => [at(x, -15, tire, angle), at(x * 1.04, 17, tire)])];
+}

@@ -1,0 +1,36 @@
+export const COLOR = {
+  ink: '#1A1A2E',
+  white: '#FFFFFF',
+  asphalt: '#565F78',
+  grass: '#CDE8C0',
+  leaf: '#7FC183',
+  leafLight: '#9AD399',
+  sidewalk: '#E6E4DF',
+  concrete: '#BDBAB3',
+  dirt: '#DDC49A',
+  dirtDark: '#BFA274',
+  steel: '#AEB4C6',
+  sky: '#E1F0FB',
+  glass: '#232A42',
+  headlight: '#FFF6C9',
+  yellow: '#FACC15',
+  amber: '#F5A300',
+  orange: '#FF8A2B',
+  red: '#E02D2D',
+  green: '#1FA855',
+  blue: '#1F7BFF',
+  purple: '#8B46E0',
+  pink: '#FF5FA2',
+  skin: '#C98B5E',
+  roof: '#CE9583',
+  roofShade: '#B87D6C',
+} as const;
+
+/** Lamps are brighter than paint of the same name. */
+export const LAMP = {
+  red: '#FF3B30',
+  yellow: '#FFCC1A',
+  green: '#22DD7F',
+  orange: '#FF8A1F',
+  off: '#3B3E55',
+} as const;

@@ -1,0 +1,116 @@
+import { orangeCar, type Side, whiteCar, yourCar } from '../parts/car';
+import { type Drawings, tile } from '../parts/frame';
+import { FAR, LINE } from '../parts/lines';
+import { intent } from '../parts/notes';
+import { stopLine } from '../parts/paint';
+import { pedestrian } from '../parts/people';
+import { HALF_LANE, LANE, laneLines, twoWayRoad } from '../parts/road';
+import { crossbuck, railroadTracks, stopSign, trafficLight, tree } from '../parts/roadside';
+import { entryLine, roundaboutCircle, roundaboutLeg } from '../parts/roundabout';
+import { at, circlePath, HEADING, scaled, turned } from '../parts/shapes';
+import { allFourWays, approach, block, crossroads, paved } from '../parts/streets';
+
+/** How far from the centre of a crossroads a car waits. */
+const AT_LINE = 89;
+
+const youAtLine = () => at(HALF_LANE, AT_LINE, yourCar());
+
+const orangeFrom = (side: Side) =>
+  turned(side === 'right' ? HEADING.left : HEADING.right, at(HALF_LANE, AT_LINE, orangeCar()));
+
+const uncontrolled = (side: Side) => () =>
+  tile({ span: 204, x: side === 'right' ? 22 : -22, y: 22 }, crossroads(), orangeFrom(side), youAtLine());
+
+const allWayStop = (side: Side) => () =>
+  tile(
+    { span: 220, x: side === 'right' ? 14 : -14, y: 14 },
+    crossroads(),
+    allFourWays(approach()),
+    [-68, 68].map((x) => [-68, 68].map((y) => at(x, y, scaled(1.1, stopSign())))),
+    orangeFrom(side),
+    youAtLine(),
+  );
+
+const greenLight = () => at(74, -74, trafficLight('green'));
+
+export const RIGHT_OF_WAY: Drawings = {
+  'scene-uncontrolled-right': uncontrolled('right'),
+  'scene-uncontrolled-left': uncontrolled('left'),
+  'scene-all-way-right': allWayStop('right'),
+  'scene-all-way-left': allWayStop('left'),
+  'scene-t-junction': () =>
+    tile(
+      { span: 204, x: -22, y: 22 },
+      paved(),
+      block({ bottom: -LANE }),
+      block({ right: -LANE, top: LANE }),
+      block({ left: LANE, top: LANE }),
+      turned(HEADING.right, laneLines([LINE.brokenYellow])),
+      orangeFrom('left'),
+      youAtLine(),
+    ),
+  'scene-left-oncoming': () =>
+    tile(
+      { span: 240 },
+      crossroads(),
+      allFourWays(approach()),
+      greenLight(),
+      intent('other', 'M-22 -50V26', { x: -22, y: 26, heading: HEADING.down }),
+      intent('you', 'M22 50V26Q22 -22 -36 -22H-66', { x: -66, y: -22, heading: HEADING.left }),
+      at(-HALF_LANE, -AT_LINE, orangeCar(), HEADING.down),
+      youAtLine(),
+    ),
+  'scene-right-pedestrian': () =>
+    tile(
+      { span: 230, x: 20, y: 30 },
+      crossroads(),
+      allFourWays(approach({ hasCrosswalk: true })),
+      at(102, -52, trafficLight('green')),
+      intent('you', 'M22 84V56Q22 24 54 24H94', { x: 94, y: 24, heading: HEADING.right }),
+      at(59, -10, scaled(1.25, pedestrian())),
+      at(HALF_LANE, 113, yourCar()),
+    ),
+  'scene-blocked-intersection': () =>
+    tile(
+      { span: 270, y: -13 },
+      crossroads(),
+      allFourWays(approach()),
+      greenLight(),
+      at(HALF_LANE, -132, whiteCar({ braking: true })),
+      at(HALF_LANE, -72, orangeCar({ braking: true })),
+      youAtLine(),
+    ),
+  'scene-roundabout-enter': () =>
+    tile(
+      { span: 240, y: 28 },
+      allFourWays(roundaboutLeg(82, 48)),
+      roundaboutCircle(34, 82),
+      allFourWays(entryLine(82, 62)),
+      at(-42, 42, orangeCar(), 135),
+      at(31, 111, yourCar(), 8),
+    ),
+  'scene-roundabout-lanes': () =>
+    tile(
+      { span: 400, y: 70 },
+      [HEADING.up, HEADING.down].map((heading) => turned(heading, roundaboutLeg(128, 86))),
+      [HEADING.left, HEADING.right].map((heading) => turned(heading, roundaboutLeg(128, 48))),
+      roundaboutCircle(44, 128),
+      LINE.brokenWhite(circlePath(87)),
+      entryLine(128, 96),
+      LINE.brokenWhite(`M-52 126Q-45 146 -45 170V${FAR}`),
+      LINE.solidWhite('M53 122Q46 144 46 166V192'),
+      at(46, 236, yourCar()),
+    ),
+  'scene-rail-queue': () =>
+    tile(
+      { span: 200 },
+      twoWayRoad(LINE.doubleYellow),
+      at(0, -8, railroadTracks()),
+      stopLine(28, 5, LANE),
+      at(75, 40, scaled(0.46, crossbuck())),
+      tree(-78, 62),
+      at(HALF_LANE, -119, whiteCar()),
+      at(HALF_LANE, -60, orangeCar({ braking: true })),
+      at(HALF_LANE, 65, yourCar()),
+    ),
+};
