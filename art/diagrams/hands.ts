@@ -12,7 +12,8 @@ const carFromBehind = (): Art => [
   bothSides(rect(32, 50, 19, 27, COLOR.ink, 5)),
   shape('M-50 12L-42 -24Q-40 -33 -29 -33H29Q40 -33 42 -24L50 12Z', COLOR.orange),
   shape('M-42 6L-36 -21Q-35 -26 -29 -26H29Q35 -26 36 -21L42 6Z', COLOR.glass),
-  circle(-19, -12, 8.5, COLOR.skin),
+  rect(-23, -8, 8, 6, COLOR.skin),
+  circle(-19, -14, 8.5, COLOR.hair),
   shape('M-38 6Q-37 -4 -19 -4Q-4 -4 -3 6Z', COLOR.purple),
   rect(-55, 8, 110, 50, COLOR.orange, 13),
   bothSides(rect(29, 20, 21, 11, COLOR.red, 4)),
@@ -44,7 +45,7 @@ const bicyclistFromBehind = (): Art => [
   rect(-5, -58, 10, 14, COLOR.skin),
   shape('M-21 -42Q0 -53 21 -46L17 7Q0 12 -17 7Z', COLOR.purple),
   pen('M-17 -39L-25 -31M16 -39H33', COLOR.purple, 15),
-  circle(0, -64, 12, COLOR.ink),
+  circle(0, -64, 12, COLOR.hair),
   shape('M-16 -64A16 19 0 0 1 16 -64Q0 -60 -16 -64Z', COLOR.orange),
   pen('M-7 -75V-69M0 -78V-68M7 -75V-69', COLOR.white, 2.2),
 ];

@@ -13,14 +13,14 @@ import {
   yieldTriangles,
 } from './parts/paint';
 import { COLOR } from './parts/palette';
-import { divider, HALF_LANE, LANE, oneWayRoad, pavement, road, twoWayRoad } from './parts/road';
+import { divider, RIGHT_LANE, LANE, oneWayRoad, pavement, road, twoWayRoad } from './parts/road';
 import { driveway, stopSign } from './parts/roadside';
 import { type Art, at, HEADING, scaled, stripe } from './parts/shapes';
 import { allFourWays, approach, block, crossroads, paved } from './parts/streets';
 
-const closeUp = (...art: Art[]) => tile({ span: 144 }, art, at(HALF_LANE, 37, yourCar()));
+const closeUp = (...art: Art[]) => tile({ span: 144 }, art, at(RIGHT_LANE, 37, yourCar()));
 
-const following = (centerLine: Line) => () => closeUp(twoWayRoad(centerLine), at(HALF_LANE, -38, orangeCar()));
+const following = (centerLine: Line) => () => closeUp(twoWayRoad(centerLine), at(RIGHT_LANE, -38, orangeCar()));
 
 const freeway = (dividers: Line[], yourX: number, paint: Art = '') =>
   tile({ span: 170 }, oneWayRoad(...dividers), divider(-76), paint, at(yourX, 48, yourCar()));
@@ -28,7 +28,7 @@ const freeway = (dividers: Line[], yourX: number, paint: Art = '') =>
 const besideDiamondLane = (line: Line) => () =>
   freeway(
     [line, LINE.brokenWhite],
-    0,
+    2,
     [-42, 34].map((y) => at(-LANE, y, diamond())),
   );
 
@@ -38,7 +38,7 @@ export const MARKINGS: Drawings = {
   'mark-broken-yellow': () => closeUp(twoWayRoad(LINE.brokenYellow)),
   'mark-double-yellow': following(LINE.doubleYellow),
   'mark-double-yellow-driveway': () =>
-    tile({ span: 176, x: -26 }, twoWayRoad(LINE.doubleYellow), at(-49, -34, driveway()), at(HALF_LANE, 50, yourCar())),
+    tile({ span: 176, x: -26 }, twoWayRoad(LINE.doubleYellow), at(-49, -34, driveway()), at(RIGHT_LANE, 50, yourCar())),
   'mark-yellow-barrier': () =>
     tile(
       { span: 200, x: -26 },
@@ -53,14 +53,19 @@ export const MARKINGS: Drawings = {
   'mark-double-white': besideDiamondLane(LINE.doubleWhite),
   'mark-lane-drop': () => freeway([LINE.brokenWhite, LINE.wideDottedWhite], LANE),
   'mark-yield-line': () =>
-    tile({ span: 120, x: 8 }, twoWayRoad(LINE.doubleYellow), at(24, -28, yieldTriangles()), at(24, 27, yourCar())),
+    tile(
+      { span: 120, x: 8 },
+      twoWayRoad(LINE.doubleYellow),
+      at(RIGHT_LANE, -28, yieldTriangles()),
+      at(RIGHT_LANE, 27, yourCar()),
+    ),
   'mark-limit-line': () =>
     tile(
-      { span: 170, x: 12, y: 86 },
+      { span: 170, x: 12, y: 92 },
       crossroads(),
       allFourWays(approach({ hasCrosswalk: true })),
       at(68, 88, stopSign()),
-      at(HALF_LANE, 137, yourCar()),
+      at(RIGHT_LANE, 141, yourCar()),
     ),
   'mark-center-turn': () =>
     tile(
@@ -73,12 +78,12 @@ export const MARKINGS: Drawings = {
   'mark-diamond': besideDiamondLane(LINE.brokenWhite),
   'mark-bike-lane': () =>
     tile(
-      { span: 176, x: 22, y: 2 },
+      { span: 220, x: 16, y: -22 },
       bikeLaneCorner(),
-      at(BIKE_LANE_X + 1, 52, scaled(0.8, bicycleSymbol())),
-      at(HALF_LANE, 55, yourCar()),
+      at(BIKE_LANE_X + 1, 52, scaled(0.75, bicycleSymbol())),
+      at(RIGHT_LANE, 55, yourCar()),
     ),
-  'mark-sharrow': () => closeUp(twoWayRoad(LINE.doubleYellow), at(HALF_LANE + 2, -32, sharrow())),
+  'mark-sharrow': () => closeUp(twoWayRoad(LINE.doubleYellow), at(RIGHT_LANE, -32, sharrow())),
   'mark-crosshatch': () =>
     tile(
       { span: 176 },

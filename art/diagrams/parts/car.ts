@@ -5,18 +5,20 @@ import { words } from './words';
 export type Side = 'left' | 'right';
 type CarOptions = { blinker?: Side; braking?: boolean };
 
+const BLINKER_RAYS = [48, 90, 132];
 const BODY = 'M-15 -15Q-15 -27 -5 -27H5Q15 -27 15 -15V19Q15 27 7 27H-7Q-15 27 -15 19Z';
 
-/** A turn signal flashing at a vehicle's right side. */
+/** A turn signal flashing at a vehicle's right side, edged in ink so that it shows over yellow paint. */
 export const blinkerFlash = (): Art => [
-  faded(0.35, circle(0, 0, 7, LAMP.yellow)),
-  circle(0, 0, 4.4, LAMP.yellow),
+  rays(BLINKER_RAYS, 0, 14.5, COLOR.ink, 5.6),
+  circle(0, 0, 7, COLOR.ink),
+  circle(0, 0, 5.2, LAMP.yellow),
   circle(0, 0, 1.9, COLOR.white),
-  rays([45, 90, 135], 8, 12, LAMP.yellow, 2.2),
+  rays(BLINKER_RAYS, 9, 14.5, LAMP.yellow, 2.8),
 ];
 
 function blinkers(side: Side): Art {
-  const right = [at(13, -22, blinkerFlash()), at(13, 23, blinkerFlash())];
+  const right = [at(13, -21, blinkerFlash()), at(13, 21, blinkerFlash())];
   return side === 'right' ? right : mirrored(right);
 }
 
@@ -24,8 +26,8 @@ const brakeLight = (): Art => [faded(0.45, circle(9, 27, 6.5, LAMP.red)), rect(4
 
 /** 30 wide and 54 long, centred on the origin. */
 const car = (color: string, { blinker, braking }: CarOptions): Art => [
-  faded(0.22, slab(34, 58, COLOR.ink, 12)),
-  bothSides(rect(13, -9, 5, 3.2, color, 1.5)),
+  faded(0.22, slab(33, 57, COLOR.ink, 12)),
+  bothSides(rect(13, -9, 4, 3, color, 1.5)),
   shape(BODY, color),
   shape('M-12 -11.5Q0 -17 12 -11.5L10 -3Q0 -5.5 -10 -3Z', COLOR.glass),
   shape('M-9.5 15Q0 16.5 9.5 15L10.5 19.5Q0 22 -10.5 19.5Z', COLOR.glass),
@@ -49,5 +51,5 @@ export const whiteCar = (options: CarOptions = {}) => car(COLOR.white, options);
 export function steeredCar(toward: Side): Art {
   const tire = [slab(8.4, 18.4, COLOR.white, 3.2), slab(6.4, 16.4, COLOR.ink, 2.3)];
   const angle = toward === 'right' ? 35 : -35;
-  return [yourCar(), [-15.5, 15.5].map((x) => [at(x, -15, tire, angle), at(x * 1.04, 17, tire)])];
+  return [yourCar(), [-15.5, 15.5].map((x) => [at(x, -15, tire, angle), at(x * 1.04, 19, tire)])];
 }

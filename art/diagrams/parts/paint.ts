@@ -13,7 +13,7 @@ export function crosswalk(y: number, halfWidth: number, color: string = white): 
 }
 
 export const yieldTriangles = (): Art =>
-  times(4, (index) => at(index * 9.4 - 14.1, 0, shape('M-4.2 -8H4.2L0 8Z', white)));
+  times(4, (index) => at(index * 9 - 13.5, 0, shape('M-3.8 -8H3.8L0 8Z', white)));
 
 export const straightArrow = () => shape('M0 -17L9 -2H2.6V17H-2.6V-2H-9Z', white);
 

@@ -22,6 +22,7 @@ export const COLOR = {
   purple: '#8B46E0',
   pink: '#FF5FA2',
   skin: '#C98B5E',
+  hair: '#7A5138',
   roof: '#CE9583',
   roofShade: '#B87D6C',
 } as const;

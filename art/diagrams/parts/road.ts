@@ -4,6 +4,8 @@ import { type Art, at, element, rect, shape, stripe } from './shapes';
 
 export const LANE = 44;
 export const HALF_LANE = LANE / 2;
+/** Where a car drives in the first lane right of x = 0, leaving room for a double line. */
+export const RIGHT_LANE = HALF_LANE + 2;
 const SHOULDER = 5;
 
 export const pavement = (left: number, right: number) => rect(left, -FAR, right - left, 2 * FAR, COLOR.asphalt);

@@ -18,8 +18,8 @@ export const trafficLight = (lit: Lens): Art => scaled(0.3, [slab(88, 206, COLOR
 export const crossbuck = (): Art => {
   const board = (lettering: Art): Art => [slab(112, 20, COLOR.ink, 3), slab(109, 17, COLOR.white, 2), lettering];
   return [
-    turned(-45, board([at(-30, 0, words('RAIL', 9.5, COLOR.ink)), at(31, 0, words('ROAD', 9.5, COLOR.ink))])),
-    turned(45, board(words('CROSSING', 10.5, COLOR.ink))),
+    turned(45, board([at(-30, 0, words('RAIL', 9.5, COLOR.ink)), at(31, 0, words('ROAD', 9.5, COLOR.ink))])),
+    turned(-45, board(words('CROSSING', 10.5, COLOR.ink))),
   ];
 };
 

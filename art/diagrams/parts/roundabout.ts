@@ -14,8 +14,10 @@ export const roundaboutCircle = (islandRadius: number, outerRadius: number): Art
 
 /** A street below the circle, flared on both sides and split by an island. Draw it before the circle. */
 export function roundaboutLeg(outerRadius: number, halfWidth: number): Art {
-  const flare = halfWidth + 24;
-  const [join, bend, straight] = [Math.sqrt(outerRadius ** 2 - flare ** 2), outerRadius - 8, outerRadius + 36];
+  const flare = halfWidth + 12;
+  const join = Math.sqrt(outerRadius ** 2 - flare ** 2);
+  const bend = join + 10;
+  const straight = join + 36;
   const splitter = `M-8 ${outerRadius + 6}H8L0 ${outerRadius + 44}Z`;
   return [
     shape(

@@ -45,7 +45,7 @@ export function approach({ mouth = LANE, lines = [LINE.doubleYellow], hasCrosswa
   return [
     laneLines(lines, stopAt - 3),
     hasCrosswalk ? crosswalk(mouth + 15, half) : '',
-    stopLine(stopAt, oneWay ? -half : 5, half),
+    stopLine(stopAt, oneWay ? -half : 6, half),
   ];
 }
 

@@ -1,7 +1,17 @@
 import { yourCar } from '../parts/car';
 import { type Drawings, tile } from '../parts/frame';
 import { LINE } from '../parts/lines';
-import { divider, fourLaneRoad, HALF_LANE, LANE, laneLines, oneWayRoad, pavement, twoWayRoad } from '../parts/road';
+import {
+  divider,
+  fourLaneRoad,
+  HALF_LANE,
+  LANE,
+  laneLines,
+  oneWayRoad,
+  pavement,
+  RIGHT_LANE,
+  twoWayRoad,
+} from '../parts/road';
 import { tree } from '../parts/roadside';
 import { at, HEADING, turned } from '../parts/shapes';
 import { allFourWays, approach, block, crossroads, paved } from '../parts/streets';
@@ -18,22 +28,17 @@ export const LARGE_VEHICLES: Drawings = {
       crossroads(),
       allFourWays(approach()),
       at(HALF_LANE, 0, yourCar()),
-      at(HALF_LANE + 2, 99, ambulance()),
+      at(RIGHT_LANE, 99, ambulance()),
     ),
   'scene-bus-two-lane': () =>
     tile(
       { span: 190 },
       twoWayRoad(LINE.brokenYellow),
-      at(-HALF_LANE, -28, schoolBus(), HEADING.down),
+      at(-HALF_LANE, -25, schoolBus(), HEADING.down),
       at(HALF_LANE, 61, yourCar()),
     ),
   'scene-bus-four-lane': () =>
-    tile(
-      { span: 214 },
-      fourLaneRoad(),
-      at(-OUTER_LANE, -36, schoolBus(), HEADING.down),
-      at(HALF_LANE + 2, 70, yourCar()),
-    ),
+    tile({ span: 214 }, fourLaneRoad(), at(-OUTER_LANE, -36, schoolBus(), HEADING.down), at(RIGHT_LANE, 70, yourCar())),
   'scene-bus-divided': () => {
     const roadway = at(74, 0, oneWayRoad(LINE.brokenWhite));
     return tile(
@@ -46,7 +51,7 @@ export const LARGE_VEHICLES: Drawings = {
     );
   },
   'scene-bus-ahead': () =>
-    tile({ span: 214 }, fourLaneRoad(), at(OUTER_LANE, -44, schoolBus()), at(HALF_LANE + 2, 72, yourCar())),
+    tile({ span: 214 }, fourLaneRoad(), at(OUTER_LANE, -42, schoolBus()), at(RIGHT_LANE, 72, yourCar())),
   'scene-truck-wide-turn': () =>
     tile(
       { span: 250, x: 14 },

@@ -3,14 +3,14 @@ import { type Drawings, tile } from '../parts/frame';
 import { LINE, upright } from '../parts/lines';
 import { slopeTag } from '../parts/notes';
 import { COLOR } from '../parts/palette';
-import { divider, HALF_LANE, LANE, offRamp, oneWayRoad, onRamp, twoWayRoad } from '../parts/road';
+import { divider, HALF_LANE, LANE, offRamp, oneWayRoad, onRamp, RIGHT_LANE, twoWayRoad } from '../parts/road';
 import { boulder, cone, tree } from '../parts/roadside';
 import { type Art, at, HEADING, shape, stripe, times } from '../parts/shapes';
 
 const RAMP_X = LANE + HALF_LANE;
 
 const merge = (...cars: Art[]) =>
-  tile({ span: 220, x: 36, y: -6 }, oneWayRoad(LINE.brokenWhite), at(LANE, 10, onRamp()), cars);
+  tile({ span: 240, x: 40, y: 14 }, oneWayRoad(LINE.brokenWhite), at(LANE, 20, onRamp()), cars);
 
 const bendingRoad = (centerPath: string): Art => [
   stripe(centerPath, COLOR.asphalt, 2 * LANE + 10),
@@ -40,8 +40,8 @@ export const OPEN_ROAD: Drawings = {
       times(5, (index) => at(39 - index * 7.5, -12 - index * 19, cone())),
       at(HALF_LANE, 67, yourCar()),
     ),
-  'scene-merge': () => merge(at(HALF_LANE, 66, orangeCar()), at(RAMP_X, 28, yourCar())),
-  'scene-merge-other': () => merge(at(HALF_LANE, 42, yourCar()), at(RAMP_X, 28, orangeCar())),
+  'scene-merge': () => merge(at(HALF_LANE, 74, orangeCar()), at(RAMP_X, 34, yourCar())),
+  'scene-merge-other': () => merge(at(HALF_LANE, 42, yourCar()), at(RAMP_X, 34, orangeCar())),
   'scene-freeway-lanes': () =>
     tile(
       { span: 250, x: 34 },
@@ -52,17 +52,17 @@ export const OPEN_ROAD: Drawings = {
     ),
   'scene-turnout': () =>
     tile(
-      { span: 440, x: 20 },
+      { span: 480, x: 20, y: -20 },
       twoWayRoad(LINE.doubleYellow),
-      shape('M46 -88L96 -126V-190L46 -220Z', COLOR.asphalt),
-      stripe(upright(LANE, -212, -98), COLOR.asphalt, 4),
-      LINE.dottedWhite(upright(LANE, -212, -98)),
+      shape('M46 -118L98 -152V-224L46 -256Z', COLOR.asphalt),
+      stripe(upright(LANE, -248, -126), COLOR.asphalt, 4),
+      LINE.dottedWhite(upright(LANE, -248, -126)),
       times(4, (index) => [
         tree(-100 - (index % 2) * 46, index * 104 - 160, 26),
         tree(170 - (index % 2) * 50, index * 104 - 130, 26),
       ]),
-      at(HALF_LANE + 2, -102, yourCar()),
-      times(5, (index) => at(HALF_LANE + 2, index * 58 - 43, index === 0 ? orangeCar() : whiteCar())),
+      at(RIGHT_LANE, -102, yourCar()),
+      times(5, (index) => at(RIGHT_LANE, index * 58 - 43, index === 0 ? orangeCar() : whiteCar())),
     ),
   'scene-pass-curve': () =>
     tile(

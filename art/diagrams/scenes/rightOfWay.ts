@@ -4,7 +4,7 @@ import { FAR, LINE } from '../parts/lines';
 import { intent } from '../parts/notes';
 import { stopLine } from '../parts/paint';
 import { pedestrian } from '../parts/people';
-import { HALF_LANE, LANE, laneLines, twoWayRoad } from '../parts/road';
+import { RIGHT_LANE, LANE, laneLines, twoWayRoad } from '../parts/road';
 import { crossbuck, railroadTracks, stopSign, trafficLight, tree } from '../parts/roadside';
 import { entryLine, roundaboutCircle, roundaboutLeg } from '../parts/roundabout';
 import { at, circlePath, HEADING, scaled, turned } from '../parts/shapes';
@@ -13,10 +13,10 @@ import { allFourWays, approach, block, crossroads, paved } from '../parts/street
 /** How far from the centre of a crossroads a car waits. */
 const AT_LINE = 89;
 
-const youAtLine = () => at(HALF_LANE, AT_LINE, yourCar());
+const youAtLine = () => at(RIGHT_LANE, AT_LINE, yourCar());
 
 const orangeFrom = (side: Side) =>
-  turned(side === 'right' ? HEADING.left : HEADING.right, at(HALF_LANE, AT_LINE, orangeCar()));
+  turned(side === 'right' ? HEADING.left : HEADING.right, at(RIGHT_LANE, AT_LINE, orangeCar()));
 
 const uncontrolled = (side: Side) => () =>
   tile({ span: 204, x: side === 'right' ? 22 : -22, y: 22 }, crossroads(), orangeFrom(side), youAtLine());
@@ -55,9 +55,9 @@ export const RIGHT_OF_WAY: Drawings = {
       crossroads(),
       allFourWays(approach()),
       greenLight(),
-      intent('other', 'M-22 -50V26', { x: -22, y: 26, heading: HEADING.down }),
-      intent('you', 'M22 50V26Q22 -22 -36 -22H-66', { x: -66, y: -22, heading: HEADING.left }),
-      at(-HALF_LANE, -AT_LINE, orangeCar(), HEADING.down),
+      intent('other', 'M-24 -50V26', { x: -24, y: 26, heading: HEADING.down }),
+      intent('you', 'M24 50V26Q24 -22 -36 -22H-66', { x: -66, y: -22, heading: HEADING.left }),
+      at(-RIGHT_LANE, -AT_LINE, orangeCar(), HEADING.down),
       youAtLine(),
     ),
   'scene-right-pedestrian': () =>
@@ -66,9 +66,9 @@ export const RIGHT_OF_WAY: Drawings = {
       crossroads(),
       allFourWays(approach({ hasCrosswalk: true })),
       at(102, -52, trafficLight('green')),
-      intent('you', 'M22 84V56Q22 24 54 24H94', { x: 94, y: 24, heading: HEADING.right }),
+      intent('you', 'M24 84V56Q24 24 54 24H94', { x: 94, y: 24, heading: HEADING.right }),
       at(59, -10, scaled(1.25, pedestrian())),
-      at(HALF_LANE, 113, yourCar()),
+      at(RIGHT_LANE, 113, yourCar()),
     ),
   'scene-blocked-intersection': () =>
     tile(
@@ -76,30 +76,30 @@ export const RIGHT_OF_WAY: Drawings = {
       crossroads(),
       allFourWays(approach()),
       greenLight(),
-      at(HALF_LANE, -132, whiteCar({ braking: true })),
-      at(HALF_LANE, -72, orangeCar({ braking: true })),
+      at(RIGHT_LANE, -132, whiteCar({ braking: true })),
+      at(RIGHT_LANE, -72, orangeCar({ braking: true })),
       youAtLine(),
     ),
   'scene-roundabout-enter': () =>
     tile(
-      { span: 240, y: 28 },
-      allFourWays(roundaboutLeg(82, 48)),
-      roundaboutCircle(34, 82),
-      allFourWays(entryLine(82, 62)),
-      at(-42, 42, orangeCar(), 135),
-      at(31, 111, yourCar(), 8),
+      { span: 256, y: 28 },
+      allFourWays(roundaboutLeg(90, 46)),
+      roundaboutCircle(42, 90),
+      allFourWays(entryLine(90, 52)),
+      at(-48, 48, orangeCar(), 135),
+      at(28, 120, yourCar(), 3),
     ),
   'scene-roundabout-lanes': () =>
     tile(
-      { span: 400, y: 70 },
-      [HEADING.up, HEADING.down].map((heading) => turned(heading, roundaboutLeg(128, 86))),
-      [HEADING.left, HEADING.right].map((heading) => turned(heading, roundaboutLeg(128, 48))),
-      roundaboutCircle(44, 128),
-      LINE.brokenWhite(circlePath(87)),
-      entryLine(128, 96),
-      LINE.brokenWhite(`M-52 126Q-45 146 -45 170V${FAR}`),
-      LINE.solidWhite('M53 122Q46 144 46 166V192'),
-      at(46, 236, yourCar()),
+      { span: 420, y: 62 },
+      [HEADING.up, HEADING.down].map((heading) => turned(heading, roundaboutLeg(140, 82))),
+      [HEADING.left, HEADING.right].map((heading) => turned(heading, roundaboutLeg(140, 44))),
+      roundaboutCircle(58, 140),
+      LINE.brokenWhite(circlePath(100)),
+      entryLine(140, 88),
+      LINE.brokenWhite(`M-48 136Q-44 150 -44 170V${FAR}`),
+      LINE.solidWhite('M49 134Q45 150 45 166V198'),
+      at(45, 240, yourCar()),
     ),
   'scene-rail-queue': () =>
     tile(
@@ -109,8 +109,8 @@ export const RIGHT_OF_WAY: Drawings = {
       stopLine(28, 5, LANE),
       at(75, 40, scaled(0.46, crossbuck())),
       tree(-78, 62),
-      at(HALF_LANE, -119, whiteCar()),
-      at(HALF_LANE, -60, orangeCar({ braking: true })),
-      at(HALF_LANE, 65, yourCar()),
+      at(RIGHT_LANE, -119, whiteCar()),
+      at(RIGHT_LANE, -60, orangeCar({ braking: true })),
+      at(RIGHT_LANE, 65, yourCar()),
     ),
 };

@@ -2,7 +2,7 @@ import { orangeCar, type Side, yourCar } from '../parts/car';
 import { type Drawings, tile } from '../parts/frame';
 import { FAR, LINE } from '../parts/lines';
 import { straightArrow } from '../parts/paint';
-import { HALF_LANE, LANE, laneLines, TWO_LANES_EACH_WAY } from '../parts/road';
+import { HALF_LANE, LANE, laneLines, RIGHT_LANE, TWO_LANES_EACH_WAY } from '../parts/road';
 import { trafficLight } from '../parts/roadside';
 import { at, HEADING, turned } from '../parts/shapes';
 import { allFourWays, approach, block, crossroads, paved } from '../parts/streets';
@@ -14,14 +14,14 @@ const wideApproach = (mouth: number) => approach({ mouth, lines: TWO_LANES_EACH_
 
 const turnBetweenWideStreets = (blinker: Side, yourX: number) => () =>
   tile(
-    { span: 290, x: blinker === 'left' ? -14 : 14, y: 26 },
+    { span: 296, x: blinker === 'left' ? -14 : 14, y: 28 },
     crossroads(WIDE, WIDE),
     allFourWays(wideApproach(WIDE)),
     at(yourX, 135, yourCar({ blinker })),
   );
 
 export const TURNS: Drawings = {
-  'scene-left-two-way': turnBetweenWideStreets('left', HALF_LANE + 2),
+  'scene-left-two-way': turnBetweenWideStreets('left', RIGHT_LANE),
   'scene-right-turn': turnBetweenWideStreets('right', LANE + HALF_LANE - 2),
   'scene-left-one-to-two': () => {
     const lines = [LINE.brokenWhite, LINE.brokenWhite];
@@ -55,7 +55,7 @@ export const TURNS: Drawings = {
   },
   'scene-pass-left-turner': () =>
     tile(
-      { span: 230, x: -14 },
+      { span: 250, x: -28, y: -12 },
       paved(),
       block({ left: WIDE }),
       block({ right: -WIDE, bottom: -96 }),
@@ -64,7 +64,7 @@ export const TURNS: Drawings = {
       laneLines([LINE.doubleYellow], -FAR, -98),
       [-LANE, LANE].map((x) => at(x, 0, laneLines([LINE.brokenWhite]))),
       LINE.brokenYellow(`M${-WIDE - 8} -61H${-FAR}`),
-      at(HALF_LANE + 2, -22, orangeCar({ blinker: 'left' })),
-      at(HALF_LANE + 2, 76, yourCar()),
+      at(RIGHT_LANE, -22, orangeCar({ blinker: 'left' })),
+      at(RIGHT_LANE, 76, yourCar()),
     ),
 };

@@ -55,11 +55,11 @@ export const WALKERS_AND_RIDERS: Drawings = {
     ),
   'scene-bike-right-turn': () =>
     tile(
-      { span: 190, x: 26, y: 10 },
+      { span: 240, x: 16, y: -14 },
       bikeLaneCorner(),
       at(BIKE_LANE_X + 1, -12, scaled(0.75, bicycleSymbol())),
       at(BIKE_LANE_X + 2, 74, bicyclist()),
-      at(HALF_LANE - 1, 34, yourCar({ blinker: 'right' })),
+      at(HALF_LANE, 36, yourCar({ blinker: 'right' })),
     ),
   'scene-blind-spot': () =>
     tile({ span: 144 }, oneWayRoad(LINE.brokenWhite), at(-19, 40, motorcycle()), at(HALF_LANE, -4, yourCar())),
