@@ -78,7 +78,7 @@ export const MARKINGS: Drawings = {
   'mark-diamond': besideDiamondLane(LINE.brokenWhite),
   'mark-bike-lane': () =>
     tile(
-      { span: 220, x: 16, y: -22 },
+      { span: 208, x: 16, y: -18 },
       bikeLaneCorner(),
       at(BIKE_LANE_X + 1, 52, scaled(0.75, bicycleSymbol())),
       at(RIGHT_LANE, 55, yourCar()),

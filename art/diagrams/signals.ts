@@ -53,7 +53,7 @@ export const SIGNALS: Drawings = {
   'signal-walk': () => cutout(panel(172, 172), scaled(3.2, walkingFigure(COLOR.white))),
   'signal-hand': () => cutout(panel(172, 172), at(-9, 0, scaled(1.12, raisedHand()))),
   'signal-countdown': () =>
-    cutout(panel(196, 140), at(-53, 0, scaled(0.88, raisedHand())), at(36, 0, words('12', 56, LAMP.orange))),
+    cutout(panel(196, 140), at(-53, 0, scaled(0.88, raisedHand())), at(36, 0, words('12', 74, 58, LAMP.orange))),
   'signal-lane-red-x': laneCross(LAMP.red),
   'signal-lane-yellow-x': laneCross(LAMP.yellow),
   'signal-rail': () =>

@@ -5,16 +5,14 @@ import { words } from './words';
 export type Side = 'left' | 'right';
 type CarOptions = { blinker?: Side; braking?: boolean };
 
-const BLINKER_RAYS = [48, 90, 132];
 const BODY = 'M-15 -15Q-15 -27 -5 -27H5Q15 -27 15 -15V19Q15 27 7 27H-7Q-15 27 -15 19Z';
 
-/** A turn signal flashing at a vehicle's right side, edged in ink so that it shows over yellow paint. */
+/** A turn signal flashing at a vehicle's right side. */
 export const blinkerFlash = (): Art => [
-  rays(BLINKER_RAYS, 0, 14.5, COLOR.ink, 5.6),
-  circle(0, 0, 7, COLOR.ink),
+  faded(0.4, circle(0, 0, 7.2, LAMP.yellow)),
   circle(0, 0, 5.2, LAMP.yellow),
   circle(0, 0, 1.9, COLOR.white),
-  rays(BLINKER_RAYS, 9, 14.5, LAMP.yellow, 2.8),
+  rays([48, 90, 132], 9.5, 15, COLOR.amber, 3),
 ];
 
 function blinkers(side: Side): Art {
@@ -40,7 +38,7 @@ const car = (color: string, { blinker, braking }: CarOptions): Art => [
 
 export const yourCar = (options: CarOptions = {}): Art => [
   car(COLOR.blue, options),
-  at(0, 6, words('YOU', 8.2, COLOR.white)),
+  at(0, 6, words('YOU', 23, 8, COLOR.white)),
 ];
 
 export const orangeCar = (options: CarOptions = {}) => car(COLOR.orange, options);

@@ -16,7 +16,7 @@ export function slopeTag(slope: 'UPHILL' | 'DOWNHILL'): Art {
   return [
     slab(width, 26, COLOR.ink, 13),
     at(15 - width / 2, 0, pen('M0 6V-6M-5 -1L0 -6L5 -1', COLOR.yellow, 2.8)),
-    at(7, 0, words(slope, 12, COLOR.white)),
+    at(8, 0, words(slope, width - 40, 12, COLOR.white)),
   ];
 }
 
@@ -24,5 +24,5 @@ export function slopeTag(slope: 'UPHILL' | 'DOWNHILL'): Art {
 export const unknownGap = (length: number): Art => [
   pen(`M-12 0H12M-12 ${length}H12M0 0V${length}`, COLOR.yellow, 2.6),
   circle(0, length / 2, 12.5, COLOR.yellow),
-  at(0, length / 2, words('?', 15, COLOR.ink)),
+  at(0, length / 2, words('?', 10, 15, COLOR.ink)),
 ];

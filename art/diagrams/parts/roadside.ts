@@ -10,7 +10,7 @@ const octagon = (color: string) => shape('M-7 -17H7L17 -7V7L7 17H-7L-17 7V-7Z', 
 export const stopSign = (): Art => [
   octagon(COLOR.white),
   scaled(0.9, octagon(COLOR.red)),
-  words('STOP', 7, COLOR.white),
+  words('STOP', 25, 9, COLOR.white),
 ];
 
 export const trafficLight = (lit: Lens): Art => scaled(0.3, [slab(88, 206, COLOR.white, 28), signalHead({ lit })]);
@@ -18,8 +18,8 @@ export const trafficLight = (lit: Lens): Art => scaled(0.3, [slab(88, 206, COLOR
 export const crossbuck = (): Art => {
   const board = (lettering: Art): Art => [slab(112, 20, COLOR.ink, 3), slab(109, 17, COLOR.white, 2), lettering];
   return [
-    turned(45, board([at(-30, 0, words('RAIL', 9.5, COLOR.ink)), at(31, 0, words('ROAD', 9.5, COLOR.ink))])),
-    turned(-45, board(words('CROSSING', 10.5, COLOR.ink))),
+    turned(45, board([at(-30, 0, words('RAIL', 32, 10, COLOR.ink)), at(31, 0, words('ROAD', 36, 10, COLOR.ink))])),
+    turned(-45, board(words('CROSSING', 86, 10, COLOR.ink))),
   ];
 };
 

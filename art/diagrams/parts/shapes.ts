@@ -4,15 +4,10 @@ type Attributes = Record<string, string | number | undefined>;
 /** Degrees clockwise. Every part is drawn heading up the picture. */
 export const HEADING = { up: 0, right: 90, down: 180, left: 270 } as const;
 
-const rounded = (value: string | number) =>
-  String(value).replace(/-?\d+\.\d{3,}(e-\d+)?/g, (number) => String(Number(Number(number).toFixed(2))));
-
 const flatten = (art: Art): string => (typeof art === 'string' ? art : art.map(flatten).join(''));
 
 export function element(name: string, attributes: Attributes, children: Art = ''): string {
-  const pairs = Object.entries(attributes).map(([key, value]) =>
-    value === undefined ? '' : ` ${key}="${rounded(value)}"`,
-  );
+  const pairs = Object.entries(attributes).map(([key, value]) => (value === undefined ? '' : ` ${key}="${value}"`));
   const inner = flatten(children);
   return `<${name}${pairs.join('')}${inner ? `>${inner}</${name}>` : '/>'}`;
 }

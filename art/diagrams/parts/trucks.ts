@@ -26,7 +26,7 @@ export const schoolBus = (): Art => [
   at(0, -52, cab(COLOR.yellow)),
   rect(-17, -34, 34, 86, COLOR.yellow, 4),
   bothSides(stripe('M14.2 -22V42', COLOR.glass, 3, '8.5 2.5')),
-  at(0, 10, words('SCHOOL', 10, COLOR.ink), HEADING.left),
+  at(0, 10, words('SCHOOL', 56, 10, COLOR.ink), HEADING.left),
   bothSides([at(13, -30, beacon(LAMP.red, 75)), at(13, 48, beacon(LAMP.red, 115))]),
 ];
 

@@ -22,7 +22,7 @@ const turnBetweenWideStreets = (blinker: Side, yourX: number) => () =>
 
 export const TURNS: Drawings = {
   'scene-left-two-way': turnBetweenWideStreets('left', RIGHT_LANE),
-  'scene-right-turn': turnBetweenWideStreets('right', LANE + HALF_LANE - 2),
+  'scene-right-turn': turnBetweenWideStreets('right', LANE + HALF_LANE - 3),
   'scene-left-one-to-two': () => {
     const lines = [LINE.brokenWhite, LINE.brokenWhite];
     const half = LANE + HALF_LANE;

@@ -55,7 +55,7 @@ export const WALKERS_AND_RIDERS: Drawings = {
     ),
   'scene-bike-right-turn': () =>
     tile(
-      { span: 240, x: 16, y: -14 },
+      { span: 190, x: 20, y: 12 },
       bikeLaneCorner(),
       at(BIKE_LANE_X + 1, -12, scaled(0.75, bicycleSymbol())),
       at(BIKE_LANE_X + 2, 74, bicyclist()),
