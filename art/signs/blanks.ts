@@ -5,7 +5,7 @@ import { ink, shape, svgDocument, type Bounds } from './svg';
 /** A sign with nothing on it yet. Call it with the words and symbols to get the finished SVG. */
 export type Blank = (...legend: string[]) => string;
 
-/** Coats of paint from the edge inward: each colour, and how far in it starts. */
+/** Coats of paint from the edge inward: each color, and how far in it starts. */
 export type Coats = readonly (readonly [color: string, depth: number])[];
 
 export const SQUARE: Bounds = { left: 0, top: 0, width: 100, height: 100 };
@@ -29,7 +29,7 @@ export const blank =
   (...legend) =>
     svgDocument(boundsOf(outline, radius), plate(outline, radius, coats), ...legend);
 
-/** A dark border stands a little in from the edge, and the legend takes its colour. */
+/** A dark border stands a little in from the edge. */
 export const bordered = (face: string, border = BLACK, weight = 2): Coats => [
   [face, 0],
   [border, weight * 0.65],

@@ -6,9 +6,12 @@ const TRACKING = 0.06;
 const FONT_STEM = 0.16;
 const MAX_STRETCH = 1.15;
 
-/** Pairs whose shapes leave a hole between them unless they are drawn closer. */
-const OPEN_PAIRS = /^([WVYTPF]A|A[WVYT]|L[TYV])$/;
-const KERN = 0.13;
+/** Signs close up open pairs and figures, and leave more room between words than the font does. */
+function kerning(pair: string): number {
+  if (/^([WVYTPF]A|A[WVYT]|L[TYV])$/.test(pair)) return -0.13;
+  if (/^\d\d$/.test(pair)) return -0.08;
+  return pair.startsWith(' ') ? 0.16 : 0;
+}
 
 type Layout = {
   /** Cap height. */
@@ -30,7 +33,7 @@ function measure(text: string) {
     const { advance, right } = glyph(character);
     const start = pen;
     width = start + right;
-    pen += advance - (OPEN_PAIRS.test(text.slice(index, index + 2)) ? KERN : 0);
+    pen += advance + kerning(text.slice(index, index + 2));
     return { character, start };
   });
   return { letters, width, gaps: letters.length - 1 };

@@ -40,5 +40,5 @@ export const MARKERS: SignSet = {
       [PLACARD_RED, 0],
       [WHITE, 3],
       [PLACARD_RED, 4.2],
-    ])(ink(WHITE, placed(50, 58, 1.1, flame()), words('3', { size: 19, width: 13.5, y: 73 }))),
+    ])(ink(WHITE, placed(50, 57, 1.05, flame()), words('3', { size: 19, width: 13.5, y: 73 }))),
 };

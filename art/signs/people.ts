@@ -1,33 +1,32 @@
 import { box, disc, line, shape } from './svg';
 
-// Everyone faces left, as on the standard signs, except the worker and the wheelchair user on a parking sign.
+// Walkers head left, as on the standard signs.
 
 export const pedestrian = () =>
   disc(45, 21.5, 4.8) +
   shape(
-    'M43 32Q46 25.5 51 27.5Q58 31 57.5 40Q60 47 59 54L65 78L61 81L52 58.5L48 63L42.5 79.5L37.5 77.5L42 60L47.5 50Z',
-  ) +
-  line('M51 30.5L62.5 36.5V50', 3.8) +
-  shape('M43 32L47 40L43.5 45L32.5 49L31 46L40.5 40Z');
+    'M43 31.5Q46 25.5 51 27.5Q58 30.5 65 35.5V50L61.8 49.5L61 38L56.5 36.5Q60 45 59 54L65 78L61 81L52 58.5L48 63' +
+      'L42.5 79.5L37.5 77.5L42 60L47.5 50L45.5 42L43.5 45L32.5 49L31 46L40.5 40Z',
+  );
 
 export const schoolgirl = () =>
   disc(36.5, 37.5, 4.7) +
-  shape('M33 44q3.5-1 7 0l3 3-1.5 11L45 70H30l3.5-13L31 48Z') +
-  line('M33.5 46.5L31.5 55.5L25.5 60.5M40.5 46L45 51.5V56', 3) +
+  shape('M34.5 43.5h4.5l3 4L41 58L45 70H30l3.5-13L32.5 47Z') +
+  line('M37 45H34L31 55.5L25.5 60.5M37 45h3L45.5 51.5V56', 3) +
   shape('M32 69h5L30 87.5L27 86.5ZM37.5 69h4.7l5.3 17.5-3 1Z') +
   shape('M41 56l7-1.3L49.3 61l-7 1.4Z');
 
 export const schoolboy = () =>
   disc(57.5, 28, 5) +
-  shape('M54 35q4-1.3 8 0l3 3 1.5 22L66 73.5L73 88l-4 2-7.5-14L59.5 68L56.5 74L55 89.5H50.7L52 70l3-11-2-17Z') +
-  line('M55 37.5L52 49L46 51.5M62.5 37L69 47.5L68.5 53', 3.6) +
+  shape('M55 34.5h6l2.5 5L66.5 60L66 73.5L73 88l-4 2-7.5-14L59.5 68L56.5 74L55 89.5H50.7L52 70l3-11-1-17Z') +
+  line('M58 36H55L51.5 49L45.5 51.5M58 36h4L70 47.5L69 53', 3.6) +
   shape('M64.5 53l8-2L74.5 58.5l-8 2Z');
 
 export const worker = () =>
   disc(45.5, 21.5, 5.7) +
   shape('M40.5 27q3 2.5 6.5 1.5L46 42L42 51l3.5 8L45 74.5H41.5V62L37.5 55L35.5 74.5H31.3L32.5 47L37 34Z') +
-  line('M41.5 29.5L30.5 39.5L36 45.5M45.3 29L48.2 55', 3.5) +
-  line('M34 43.5L64 67.5', 2) +
+  line('M42 29.5L30 39.5L36 45.5M45.2 28.7L48.2 55', 3.5) +
+  line('M36 45L64 67.5', 2) +
   shape('M51.5 74.5L57 64l5.5 3C59.5 59 62 55.5 66.5 56.5L80 60.5L66 74.5Z');
 
 export const flagger = () =>

@@ -15,8 +15,8 @@ export const RAILROAD: SignSet = {
       // The hairline keeps the white blades visible on a white page.
       blade(BLACK, 0),
       blade(WHITE, 0.8),
-      turned(45, words('RAIL', { size: 13, width: 41, x: 18 }), words('ROAD', { size: 13, width: 43, x: 82 })),
-      turned(-45, words('CROSSING', { size: 13, width: 104 })),
+      turned(45, words('RAIL', { size: 13, width: 40, x: 17 }), words('ROAD', { size: 13, width: 42, x: 83 })),
+      turned(-45, words('CROSSING', { size: 13, width: 107 })),
     ),
   'W10-1': () =>
     svgDocument(

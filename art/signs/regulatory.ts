@@ -4,7 +4,7 @@ import { BLACK, BLUE, GREEN, RED, WHITE } from './colors';
 import { inset } from './geometry';
 import { words } from './lettering';
 import { pedestrian, wheelchair } from './people';
-import { box, disc, ink, line, mirrored, moved, pierced, placed, shape, turned, type SignSet } from './svg';
+import { box, disc, ink, mirrored, moved, pierced, placed, shape, turned, type SignSet } from './svg';
 import { island, prohibited } from './symbols';
 import { bicycle, truck } from './vehicles';
 
@@ -24,7 +24,7 @@ export const REGULATORY: SignSet = {
       whiteEdged(RED),
     )(
       plate(inset(DOWNWARD_TRIANGLE, 16.5), 2.5, [[WHITE, 0]]),
-      ink(RED, words('YIELD', { size: 9, width: 29, y: 32 })),
+      ink(RED, words('YIELD', { size: 9, width: 27.5, y: 31.5 })),
     ),
   'R1-3P': () => darkPanel(100, 33.3, RED)(words('ALL WAY', { size: 16.5, width: 78 })),
   'R2-1': () =>
@@ -33,7 +33,7 @@ export const REGULATORY: SignSet = {
       words('50', { size: 33.3, width: 60, y: 70 }),
     ),
   'R3-1': () => forbid(rightTurn()),
-  'R3-2': () => forbid(mirrored(rightTurn())),
+  'R3-2': () => forbid(moved(-2, 1.5, mirrored(rightTurn()))),
   'R3-4': () => forbid(arrow('M65.5 75 L65.5 41 C65.5 19.5 34.5 19.5 34.5 41 L34.5 55', 10.5)),
   'R3-5': () =>
     panel(83.3, 100)(
@@ -73,7 +73,7 @@ export const REGULATORY: SignSet = {
       ink(WHITE, box(8.5, 41.7, 83, 16.6), words('DO NOT|ENTER', { size: 13.3, width: 67, pitch: 43 })),
     ),
   'R5-1a': () => darkPanel(100, 66.7, RED)(words('WRONG|WAY', { size: 16.7, width: 74, pitch: 25 })),
-  'R5-2': () => forbid(placed(48.5, 45, 1, truck())),
+  'R5-2': () => forbid(placed(49, 46, 0.96, truck())),
   'R5-6': () => forbid(placed(50, 53, 0.95, bicycle())),
   'R6-1': () =>
     blank(
@@ -82,7 +82,7 @@ export const REGULATORY: SignSet = {
       whiteEdged(BLACK, 1.2),
     )(
       ink(WHITE, arrow('M7 50 L75 50', 15, { span: 27, length: 21 })),
-      words('ONE WAY', { size: 10.8, width: 63, x: 42 }),
+      words('ONE WAY', { size: 10.8, width: 62, x: 40.5 }),
     ),
   'R7-1': () =>
     panel(
@@ -102,12 +102,12 @@ export const REGULATORY: SignSet = {
       arrow('M49 87 L61 87', 4),
       arrow('M51 87 L39 87', 4),
     ),
-  'R8-3': () => square(line('M39.5 75V29.5H56A14 14 0 0 1 56 57.5H39.5', 9.5), prohibited()),
+  'R8-3': () => panel(100, 100, WHITE, RED)(ink(BLACK, words('P', { size: 50, width: 40, x: 54 })), prohibited()),
   'R9-3': () => forbid(placed(50, 51, 0.95, pedestrian())),
   'R10-7': () =>
     upright(
       words('DO NOT|BLOCK', { size: 15, width: 60, y: 37, pitch: 25 }),
-      words('INTERSECTION', { size: 13, width: 65, y: 74 }),
+      words('INTERSECTION', { size: 11.5, width: 65, y: 73 }),
     ),
   'R10-11': () =>
     upright(

@@ -21,9 +21,9 @@ export const SCHOOL: SignSet = {
     diamond(YELLOW_GREEN)(
       placed(50, 42.5, 0.82, aheadArrow()),
       schoolBusFromBehind(),
-      placed(23.5, 54.5, 0.38, schoolboy()),
-      placed(66.5, 52.5, 0.44, mirrored(schoolgirl())),
-      box(27, 69.3, 46, 1.2),
+      placed(24, 53.6, 0.4, schoolboy()),
+      placed(66, 52.9, 0.44, mirrored(schoolgirl())),
+      box(27.5, 69.3, 45, 1.2),
     ),
   'S5-1': () =>
     panel(52, 100)(

@@ -1,9 +1,9 @@
+import { BLACK } from './colors';
 import { rectangle, roundedPath } from './geometry';
 
-/**
- * Every sign is laid out in the middle of a 100 by 100 square, then cropped to its edges.
- * Shapes carry no colour of their own: they are black until `ink` says otherwise.
- */
+// Every sign is laid out in the middle of a 100 by 100 square, then cropped to its edges.
+// Shapes carry no color of their own: they are black until `ink` says otherwise.
+
 export type SignSet = Record<string, () => string>;
 export type Bounds = { left: number; top: number; width: number; height: number };
 
@@ -44,7 +44,7 @@ export const placed = (x: number, y: number, scale: number, ...parts: string[]) 
 const LONG_NUMBER = /-?\d+\.\d{4,}(e-\d+)?|-?\d(\.\d+)?e-\d+/g;
 
 export function svgDocument({ left, top, width, height }: Bounds, ...parts: string[]): string {
-  const body = moved(-left, -top, ink('#000', ...parts));
+  const body = moved(-left, -top, ink(BLACK, ...parts));
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
   return svg.replace(LONG_NUMBER, (number) => String(Math.round(Number(number) * 100) / 100));
 }

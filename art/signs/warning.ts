@@ -19,7 +19,7 @@ const PENNANT: Point[] = [
 
 /** One of the three arrows that run counterclockwise round a roundabout. */
 const circling = () =>
-  arrow(`M${polar(22, 48).join(' ')} A22 22 0 0 0 ${polar(22, -6).join(' ')} L44.5 28.9`, 7.5, {
+  arrow(`M${polar(22, 48).join(' ')} A22 22 0 0 0 ${polar(22, -6).join(' ')} L45.5 28.8`, 7.5, {
     span: 19,
     length: 12.5,
   });
@@ -55,13 +55,13 @@ export const WARNING: SignSet = {
   'W2-6': () => warn(...[0, 120, 240].map((degrees) => turned(degrees, circling()))),
   'W3-1': () => warn(aheadArrow(), placed(50, 62, 0.385, plate(OCTAGON, 0, whiteEdged(RED, 3)))),
   'W3-2': () =>
-    warn(aheadArrow(), placed(50, 66.5, 0.52, plate(DOWNWARD_TRIANGLE, 5, [...whiteEdged(RED), [WHITE, 17]]))),
+    warn(aheadArrow(), placed(50, 65, 0.52, plate(DOWNWARD_TRIANGLE, 5, [...whiteEdged(RED), [WHITE, 17]]))),
   'W3-3': () =>
     warn(
       box(38.3, 18, 23.4, 64),
       ...[RED, YELLOW, GREEN].map((color, i) => ink(color, disc(50, 29.5 + 20.5 * i, 8.6))),
     ),
-  'W4-1': () => warn(arrow('M50 77 L50 39', 10.5), line('M50 42Q51 58 64.5 70', 9.5)),
+  'W4-1': () => warn(arrow('M50 77 L50 39', 10.5), line('M50 42Q53 58 66 69.5', 9)),
   'W4-2L': () => warn(mirrored(rightLaneEnds())),
   'W4-2R': () => warn(rightLaneEnds()),
   'W4-3': () =>
@@ -75,7 +75,7 @@ export const WARNING: SignSet = {
   'W6-1': () => warn(dividedHighway()),
   'W6-2': () => warn(turned(180, dividedHighway())),
   'W6-3': () => warn(straightOn(), turned(180, straightOn())),
-  'W7-1': () => warn(truckOnHill()),
+  'W7-1': () => warn(placed(51, 49, 0.97, truckOnHill())),
   'W8-1': () => warn(words('BUMP', { size: 17, width: 60 })),
   'W8-2': () => warn(words('DIP', { size: 19.5, width: 44, x: 51 })),
   'W8-4': () => warn(words('SOFT|SHOULDER', { size: 12, width: 68, y: 44.5, pitch: 18.5 })),
@@ -107,5 +107,5 @@ export const WARNING: SignSet = {
       PENNANT,
       4.5,
       bordered(YELLOW, BLACK, 1.75),
-    )(words('NO|PASSING|ZONE', { size: 11.5, width: 61, x: 8, pitch: 16.5, flushLeft: true })),
+    )(words('NO|PASSING|ZONE', { size: 11, width: 56, x: 7.5, y: 49, pitch: 15, flushLeft: true })),
 };
