@@ -1,0 +1,114 @@
+import * as v from 'valibot';
+import { STATE_CODES } from '../bank/states';
+import { nameProblem, normalizeCode, normalizeName } from '../names';
+import { CLOSINGS, ERRORS, REFUSALS, TIMER_OPTIONS } from './constants';
+
+// Unknown fields are dropped rather than refused, so that either end can gain one without breaking the other.
+const message = <const T extends string, F extends v.ObjectEntries>(type: T, fields: F) =>
+  v.object({ type: v.literal(type), ...fields });
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const epochMs = v.pipe(v.number(), v.finite());
+const playerId = v.pipe(v.string(), v.uuid());
+const stateCode = v.picklist(STATE_CODES);
+const timerSec = v.picklist(TIMER_OPTIONS);
+// A code of the wrong shape is a wrong code, not junk: it gets "Room not found".
+const code = v.pipe(v.string(), v.transform(normalizeCode));
+const name = v.pipe(
+  v.string(),
+  v.check((typed) => nameProblem(typed) === null),
+  v.transform(normalizeName),
+);
+
+const ClientMessageSchema = v.variant('type', [
+  // A variant tries its options in order, so the frequent ones lead.
+  message('ping', { sentAt: epochMs }),
+  message('answer', { round: count, index: count }),
+  message('create', { name, stateCode, timerSec, playerId: v.optional(playerId) }),
+  message('join', { code, name, playerId: v.optional(playerId) }),
+  message('resume', { code, playerId }),
+  message('start', { timerSec: v.optional(timerSec) }),
+  message('playAgain', {}),
+  message('close', {}),
+  message('leave', {}),
+]);
+export type ClientMessage = v.InferOutput<typeof ClientMessageSchema>;
+
+/** A player's public id within one room. It is never the uuid, which is a credential. */
+const alias = v.string();
+
+const PlayerViewSchema = v.object({ id: alias, name: v.string(), alive: v.boolean(), connected: v.boolean() });
+export type PlayerView = v.InferOutput<typeof PlayerViewSchema>;
+
+const RoomViewSchema = v.object({
+  code: v.string(),
+  stateCode,
+  timerSec,
+  hostId: alias,
+  you: alias,
+  players: v.array(PlayerViewSchema),
+});
+export type RoomView = v.InferOutput<typeof RoomViewSchema>;
+
+const QuestionViewSchema = v.object({
+  round: count,
+  text: v.string(),
+  choices: v.array(v.string()),
+  imageKey: v.nullable(v.string()),
+  deadline: epochMs,
+});
+export type QuestionView = v.InferOutput<typeof QuestionViewSchema>;
+
+const RevealViewSchema = v.object({
+  round: count,
+  correctIndex: count,
+  explanation: v.string(),
+  everyoneCrashed: v.boolean(),
+  /** One for each player who was still in when the round was revealed. */
+  results: v.array(v.object({ id: alias, answeredIndex: v.nullable(count), correct: v.boolean(), alive: v.boolean() })),
+});
+export type RevealView = v.InferOutput<typeof RevealViewSchema>;
+
+const StandingSchema = v.object({ id: alias, name: v.string(), roundsSurvived: count });
+export type Standing = v.InferOutput<typeof StandingSchema>;
+
+const ResultViewSchema = v.object({
+  /** The name of the only winner, or null when the win is shared. */
+  winner: v.nullable(v.string()),
+  winners: v.array(StandingSchema),
+  /** Those knocked out, earliest first. */
+  order: v.array(StandingSchema),
+  rounds: count,
+});
+export type ResultView = v.InferOutput<typeof ResultViewSchema>;
+
+const ServerMessageSchema = v.variant('type', [
+  message('pong', { sentAt: epochMs, now: epochMs }),
+  message('question', { ...QuestionViewSchema.entries, now: epochMs, answeredIndex: v.nullable(count) }),
+  message('reveal', { ...RevealViewSchema.entries, question: v.optional(QuestionViewSchema) }),
+  message('lobby', RoomViewSchema.entries),
+  message('roster', RoomViewSchema.entries),
+  message('finished', ResultViewSchema.entries),
+  message('welcome', { playerId, servesWeb: v.boolean() }),
+  message('error', { message: v.picklist(ERRORS) }),
+  message('refused', { message: v.picklist(REFUSALS) }),
+  message('closed', { message: v.picklist(CLOSINGS) }),
+]);
+export type ServerMessage = v.InferOutput<typeof ServerMessageSchema>;
+
+export type MessageOf<T extends (ClientMessage | ServerMessage)['type']> = Extract<
+  ClientMessage | ServerMessage,
+  { type: T }
+>;
+
+function parser<T>(schema: v.GenericSchema<unknown, T>): (text: unknown) => T | null {
+  const fromJson = v.pipe(v.string(), v.parseJson(), schema);
+  return (text) => {
+    const result = v.safeParse(fromJson, text, { abortEarly: true });
+    return result.success ? result.output : null;
+  };
+}
+
+/** Each gives null for anything but the JSON text of a valid message. */
+export const parseClientMessage: (text: unknown) => ClientMessage | null = parser(ClientMessageSchema);
+export const parseServerMessage: (text: unknown) => ServerMessage | null = parser(ServerMessageSchema);

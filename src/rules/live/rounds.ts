@@ -1,0 +1,60 @@
+import { inOrder, shuffleChoices } from '../bank/choices';
+import { tell, type Effect, type Setup } from './effects';
+import type { RevealView } from './messages';
+import { finishedMessage, questionMessage } from './outbound';
+import { alivePlayers, type Phase, type Room } from './room';
+
+/** Without this, a room that everyone walked away from would "replay" through the whole bank. */
+const MAX_SILENT_ROUNDS = 3;
+
+type QuestionPhase = Extract<Phase, { status: 'question' }>;
+
+export function finish(room: Room, rounds: number, now: number): Effect[] {
+  room.phase = { status: 'finished', rounds };
+  room.activeAt = now;
+  return [tell(room.players, finishedMessage(room, rounds))];
+}
+
+/** Asks the next question, or finishes the game if there is nothing left to play for or with. */
+export function nextRound(room: Room, now: number, { banks, random }: Setup): Effect[] {
+  const decided = alivePlayers(room).length <= 1 || room.silentRounds >= MAX_SILENT_ROUNDS;
+  const asked = new Set(room.askedIds);
+  const unused = decided ? [] : banks[room.stateCode].filter(({ id, retired }) => !retired && !asked.has(id));
+  const picked = unused[Math.floor(random() * unused.length)];
+  if (!picked) return finish(room, room.round, now);
+
+  room.askedIds.push(picked.id);
+  room.round += 1;
+  for (const player of room.players) player.answeredIndex = null;
+  const question = inOrder(picked, shuffleChoices(picked, random));
+  room.phase = { status: 'question', question, deadline: now + room.timerSec * 1000 };
+  return [tell(room.players, questionMessage(room, room.phase, now, null))];
+}
+
+export function revealRound(room: Room, { question, deadline }: QuestionPhase, now: number, setup: Setup): Effect[] {
+  const { correctIndex, explanation } = question;
+  const racers = alivePlayers(room);
+  const wrong = racers.filter((player) => player.answeredIndex !== correctIndex);
+  const everyoneCrashed = wrong.length === racers.length;
+  for (const player of everyoneCrashed ? [] : wrong) {
+    player.alive = false;
+    player.crashedRound = room.round;
+  }
+  room.silentRounds = racers.every((player) => player.answeredIndex === null) ? room.silentRounds + 1 : 0;
+
+  const results = racers.map(({ alias, answeredIndex, alive }) => ({
+    id: alias,
+    answeredIndex,
+    correct: answeredIndex === correctIndex,
+    alive,
+  }));
+  const reveal: RevealView = { round: room.round, correctIndex, explanation, everyoneCrashed, results };
+  room.phase = { status: 'reveal', question, deadline, reveal, until: now + setup.timing.revealMs };
+  return [tell(room.players, { type: 'reveal', ...reveal })];
+}
+
+/** An absent player is waited for, because they may be back before the deadline. */
+export const revealIfAllAnswered = (room: Room, phase: QuestionPhase, now: number, setup: Setup): Effect[] =>
+  room.players.some((player) => player.alive && player.answeredIndex === null)
+    ? []
+    : revealRound(room, phase, now, setup);
