@@ -1,0 +1,129 @@
+import type { StateCode } from '../../rules/bank/states';
+import { systemClock } from '../../rules/live/clock';
+import type { TimerSec } from '../../rules/live/constants';
+import { BEAT_MS } from '../../rules/live/heartbeat';
+import { parseServerMessage, type MessageOf } from '../../rules/live/messages';
+import { canAnswer } from '../../rules/live/selectors';
+import { INITIAL_VIEW, reduceLive, type LiveEvent, type LiveView } from '../../rules/live/view';
+import { Link, type LinkOptions } from './link';
+
+type Request = MessageOf<'create' | 'join' | 'resume'>;
+
+export interface LiveClientOptions extends Partial<LinkOptions> {
+  url: LinkOptions['url'];
+  WebSocket: LinkOptions['WebSocket'];
+  /** The device's uuid. Every request carries it, so one that is sent twice still takes one seat. */
+  playerId: string;
+  onChange(view: LiveView): void;
+}
+
+/** One device's part in the live game. Nothing is contacted until `connect`, `host`, `join` or `rejoin`. */
+export class LiveClient {
+  private current: LiveView = INITIAL_VIEW;
+  private request: Request | null = null;
+  private readonly link: Link;
+  private readonly options: LiveClientOptions & LinkOptions;
+
+  constructor(options: LiveClientOptions) {
+    this.options = { clock: systemClock, random: Math.random, beatMs: BEAT_MS, ...options };
+    this.link = new Link(this.options, {
+      onOpen: () => this.claimSeat(),
+      onData: (data) => this.receive(data),
+      onStatus: (status) => this.apply({ type: 'link', status }),
+    });
+  }
+
+  get view(): LiveView {
+    return this.current;
+  }
+
+  /** Opens the link ahead of a request, so that a form can say at once that the server is out of reach. */
+  connect(): void {
+    if (this.view.link === 'connecting') return;
+    this.link.start();
+    if (this.view.link === 'idle') this.apply({ type: 'link', status: 'connecting' });
+    if (this.view.link === 'unreachable') this.apply({ type: 'link', status: 'offline' });
+  }
+
+  /** For a Retry button, a network that came back or a return to the foreground. It never opens an unused link. */
+  retry(): void {
+    if (this.view.link === 'offline' || this.view.link === 'unreachable') this.connect();
+  }
+
+  host(name: string, stateCode: StateCode, timerSec: TimerSec): void {
+    this.enter({ type: 'create', name, stateCode, timerSec, playerId: this.options.playerId });
+  }
+
+  join(code: string, name: string): void {
+    this.enter({ type: 'join', code, name, playerId: this.options.playerId });
+  }
+
+  /** Takes back the seat that this device held before a relaunch. */
+  rejoin(code: string): void {
+    this.enter({ type: 'resume', code, playerId: this.options.playerId });
+  }
+
+  start(timerSec?: TimerSec): void {
+    this.link.send({ type: 'start', timerSec });
+  }
+
+  answer(index: number): void {
+    if (!canAnswer(this.view)) return;
+    this.apply({ type: 'chose', index });
+    this.sendAnswer();
+  }
+
+  playAgain(): void {
+    this.link.send({ type: 'playAgain' });
+  }
+
+  /** Gives up the seat, which for the host closes the room, then disconnects and clears the view. */
+  leave(): void {
+    this.link.send({ type: 'leave' });
+    this.link.stop();
+    this.apply({ type: 'left' });
+  }
+
+  private enter(request: Request): void {
+    // A double tap acts once.
+    if (this.view.pending && JSON.stringify(request) === JSON.stringify(this.request)) return;
+    this.request = request;
+    this.apply({ type: 'requested', request: request.type });
+    this.link.send(request);
+    this.connect();
+  }
+
+  private claimSeat(): void {
+    const { pending, room, ended } = this.view;
+    if (pending && this.request) this.link.send(this.request);
+    else if (room && !ended) this.link.send({ type: 'resume', code: room.code, playerId: this.options.playerId });
+  }
+
+  private sendAnswer(): void {
+    const { question, myAnswer } = this.view;
+    if (question && myAnswer !== null) this.link.send({ type: 'answer', round: question.round, index: myAnswer });
+  }
+
+  private receive(data: unknown): void {
+    const message = parseServerMessage(data);
+    if (!message) return this.apply({ type: 'unreadable' });
+    this.apply({ type: 'received', message, at: this.options.clock.now() });
+
+    // `onChange` has run by now, and may itself have left.
+    if (this.view.link === 'idle') return;
+    if (this.view.ended) {
+      this.link.stop();
+      return this.apply({ type: 'link', status: 'idle' });
+    }
+    if (message.type !== 'refused') this.link.confirm();
+    // A replayed question without our answer means that the tap was lost with the old link.
+    if (message.type === 'question' && message.answeredIndex === null) this.sendAnswer();
+  }
+
+  private apply(event: LiveEvent): void {
+    const next = reduceLive(this.current, event);
+    if (next === this.current) return;
+    this.current = next;
+    this.options.onChange(next);
+  }
+}
