@@ -1,0 +1,49 @@
+import type { IncomingMessage } from 'node:http';
+import { isIPv6 } from 'node:net';
+import type { TokenBucket } from 'limiter';
+import proxyAddr from 'proxy-addr';
+import { allowance, WRONG_CODES_REFILL_MS } from './limits';
+import type { Settings } from './settings';
+
+/** One IPv6 customer holds a whole /64, so that is what counts as an address. */
+export function networkOf(address: string): string {
+  const plain = address.replace(/^::ffff:(?=\d+\.)/i, '');
+  if (!isIPv6(plain)) return plain;
+  const [head = [], tail = []] = plain.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16).toString(16))
+    .join(':');
+}
+
+export interface Usage {
+  readonly address: string;
+  connections: number;
+  readonly wrongCodes: TokenBucket;
+}
+
+/** What each address is using. It outlives a connection, so reconnecting buys no more guesses. */
+export class Addresses {
+  private readonly usage = new Map<string, Usage>();
+
+  constructor(private readonly settings: Settings) {}
+
+  usageOf(request: IncomingMessage): Usage {
+    // A socket that has already closed has no address.
+    const address = networkOf(proxyAddr(request, this.settings.TRUST_PROXY ?? []) ?? '');
+    let usage = this.usage.get(address);
+    if (!usage) {
+      const wrongCodes = allowance(this.settings.MAX_WRONG_CODES_PER_ADDRESS, WRONG_CODES_REFILL_MS);
+      usage = { address, connections: 0, wrongCodes };
+      this.usage.set(address, usage);
+    }
+    return usage;
+  }
+
+  forgetUnused(): void {
+    for (const { address, connections, wrongCodes } of this.usage.values()) {
+      if (connections === 0 && wrongCodes.getWaitTime(wrongCodes.bucketSize) === 0) this.usage.delete(address);
+    }
+  }
+}
