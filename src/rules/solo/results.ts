@@ -1,0 +1,69 @@
+import { subjectOf, type Bank } from '../bank/bank';
+import type { Question } from '../bank/schema';
+import { STATES } from '../bank/states';
+import { SUBJECTS, type Subject } from '../bank/topics';
+import { percent, sum } from '../math';
+import { answeredCount, type SoloSession } from './session';
+
+export type Verdict = 'pass' | 'fail' | 'quit';
+
+export interface Score {
+  right: number;
+  outOf: number;
+  pct: number;
+}
+
+/** Practice is scored on what was answered. A finished mock is scored on its full length, so a blank is wrong. */
+export function scoreOf(session: SoloSession): Score {
+  const right = session.items.filter((item) => item.answer?.correct).length;
+  const outOf =
+    session.kind === 'mock' && session.status === 'completed' ? session.items.length : answeredCount(session);
+  return { right, outOf, pct: percent(right, outOf) };
+}
+
+/** The rounded score is what counts, so 38 of 46 passes at 83. */
+export function neededToPass(length: number, passMarkPct: number): number {
+  let needed = 0;
+  while (needed < length && percent(needed, length) < passMarkPct) needed++;
+  return needed;
+}
+
+export function verdictOf(session: SoloSession): Verdict {
+  if (session.status !== 'completed') return 'quit';
+  const { right, outOf } = scoreOf(session);
+  return right >= neededToPass(outOf, STATES[session.stateCode].passMarkPct) && !session.failedSigns ? 'pass' : 'fail';
+}
+
+/** Right answers in a row, up to the latest answer. */
+export function streakOf(session: SoloSession): number {
+  let streak = 0;
+  for (const { answer } of session.items) if (answer) streak = answer.correct ? streak + 1 : 0;
+  return streak;
+}
+
+export const timeSpentMs = (session: SoloSession): number => sum(session.items, (item) => item.answer?.ms ?? 0);
+
+export interface Outcome {
+  question: Question;
+  chosenIndex: number | null;
+  correct: boolean;
+}
+
+export const outcomesOf = (session: SoloSession, bank: Bank): Outcome[] =>
+  session.items.flatMap(({ questionId, answer }) => {
+    const question = bank.byId.get(questionId);
+    const counts = question && (answer || session.status === 'completed');
+    return counts ? [{ question, chosenIndex: answer?.chosenIndex ?? null, correct: answer?.correct ?? false }] : [];
+  });
+
+export interface SubjectScore extends Score {
+  subject: Subject;
+}
+
+/** The subject with most misses comes first: it is the one to study next. */
+export const scoresBySubject = (outcomes: readonly Outcome[]): SubjectScore[] =>
+  SUBJECTS.flatMap((subject) => {
+    const asked = outcomes.filter(({ question }) => subjectOf(question) === subject);
+    const right = asked.filter(({ correct }) => correct).length;
+    return asked.length ? [{ subject, right, outOf: asked.length, pct: percent(right, asked.length) }] : [];
+  }).sort((a, b) => b.outOf - b.right - (a.outOf - a.right) || b.outOf - a.outOf);

@@ -1,0 +1,69 @@
+import type { Bank, Fact } from '../bank/bank';
+import { clamp, sum } from '../math';
+import type { Card, Learner } from './progress';
+import { retention } from './schedule';
+
+// Bayesian knowledge tracing, with its rates measured from this learner's own answers.
+
+const GUESS = 1 / 3;
+
+export interface Knowledge {
+  /** The chance that the learner knows the fact now. */
+  known: (fact: Fact) => number;
+  /** The chance of a right answer to it, luck and slips included. */
+  right: (fact: Fact) => number;
+}
+
+/** A share of right answers that starts from a prior worth `weight` answers. */
+const rate = (outcomes: readonly string[], prior: number, weight: number): number =>
+  (sum(outcomes, Number) + prior * weight) / (outcomes.length + weight);
+
+/** The outcomes that came straight after a run such as "0" or "11". */
+const following = (cards: readonly Card[], run: string): string[] =>
+  cards.flatMap(({ outcomes }) => [...outcomes].filter((_, index) => outcomes.endsWith(run, index)));
+
+export function knowledgeOf(bank: Bank, { cards, now }: Learner): Knowledge {
+  const seen = bank.facts.filter((fact) => cards[fact.key]);
+  const seenCards = seen.map((fact) => cards[fact.key]!);
+  const firstSights = (facts: Fact[]): string[] => facts.map((fact) => cards[fact.key]!.outcomes[0]!);
+
+  const sure = clamp(rate(following(seenCards, '11'), 0.96, 60), 0.6, 0.99);
+  const toKnown = (rightRate: number): number => clamp((rightRate - GUESS) / (sure - GUESS), 0.02, 0.99);
+  const learnRate = toKnown(rate(following(seenCards, '0'), 0.6, 12));
+
+  // An unseen fact is as likely to be known as its neighbours were at first sight.
+  const overall = rate(firstSights(seen), 0.55, 4);
+  const priors = new Map<string, number>();
+  function priorOf({ topic, questions: [{ tier }] }: Fact): number {
+    if (!priors.has(topic + tier)) {
+      const inTier = seen.filter((fact) => fact.questions[0].tier === tier);
+      const tierRate = rate(firstSights(inTier), tier === 'fine' ? overall - 0.1 : overall, 10);
+      priors.set(topic + tier, toKnown(rate(firstSights(inTier.filter((fact) => fact.topic === topic)), tierRate, 10)));
+    }
+    return priors.get(topic + tier)!;
+  }
+
+  const given = (belief: number, outcome: string): number => {
+    const [ifKnown, ifNot] = outcome === '1' ? [sure, GUESS] : [1 - sure, 1 - GUESS];
+    return (belief * ifKnown) / (belief * ifKnown + (1 - belief) * ifNot);
+  };
+
+  function trace(fact: Fact): number {
+    const card = cards[fact.key];
+    if (!card) return priorOf(fact);
+    let belief = priorOf(fact);
+    let knownAllAlong = belief;
+    for (const outcome of card.outcomes) {
+      knownAllAlong = given(knownAllAlong, outcome);
+      belief = given(belief, outcome);
+      belief += (1 - belief) * learnRate;
+    }
+    // What was learned here fades. What was known before does not.
+    const floor = Math.min(knownAllAlong, belief);
+    return floor + (belief - floor) * retention(card, now);
+  }
+
+  const beliefs = new Map(bank.facts.map((fact) => [fact.key, trace(fact)]));
+  const known = (fact: Fact): number => beliefs.get(fact.key)!;
+  return { known, right: (fact) => GUESS + known(fact) * (sure - GUESS) };
+}
