@@ -1,0 +1,19 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { SOUNDS } from '../../assets/generated/files';
+import type { Cue } from '../theme/cues';
+
+const players = new Map<Cue, AudioPlayer>();
+let mode: Promise<void> | undefined;
+
+async function playerOf(cue: Cue): Promise<AudioPlayer> {
+  await (mode ??= setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }));
+  return players.get(cue) ?? players.set(cue, createAudioPlayer(SOUNDS[cue])).get(cue)!;
+}
+
+export const loadSound = async (cue: Cue): Promise<void> => void (await playerOf(cue));
+
+export async function playSound(cue: Cue): Promise<void> {
+  const player = await playerOf(cue);
+  await player.seekTo(0);
+  player.play();
+}

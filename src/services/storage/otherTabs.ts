@@ -1,0 +1,2 @@
+/** Calls back when another copy of the app changes storage. A phone runs only one. */
+export const onOtherTabWrite: (listener: () => void) => void = () => undefined;
