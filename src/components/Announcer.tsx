@@ -1,0 +1,21 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Text } from './Text';
+
+/** Has a screen reader speak each new message. Keep it mounted: a browser speaks only changes to a live region. */
+export function Announcer({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    Platform.OS === 'web' && (
+      <Text role="status" style={styles.unseen}>
+        {message}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

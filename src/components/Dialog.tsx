@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import * as text from '../text';
+import { colors, radius, space } from '../theme';
+import { Button, type ButtonKind } from './Button';
+import { FadeUp } from './motion';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  body: string;
+  actions: { label: string; kind?: ButtonKind; onPress: () => void }[];
+  closeLabel?: string;
+  /** Called before any action, too. */
+  onClose: () => void;
+}
+
+export const Dialog = ({ title, body, actions, closeLabel = text.common.cancel, onClose }: Props): ReactNode => (
+  <Overlay label={title} onClose={onClose} style={styles.place}>
+    <FadeUp style={styles.card}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text role="heading" variant="subtitle" centre>
+          {title}
+        </Text>
+        <Text tone="secondary" centre style={styles.body}>
+          {body}
+        </Text>
+        {actions.map(({ label, kind = 'secondary', onPress }) => (
+          <Button
+            key={label}
+            label={label}
+            kind={kind}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+        <Button label={closeLabel} kind="quiet" onPress={onClose} />
+      </ScrollView>
+    </FadeUp>
+  </Overlay>
+);
+
+const styles = StyleSheet.create({
+  place: { justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.xxl },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '100%',
+    borderRadius: radius.action,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: space.lg, paddingBottom: space.sm, gap: space.sm },
+  body: { marginBottom: space.xs },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import * as text from '../text';
+import { colors, flex, radius, type Tone } from '../theme';
+import { Circle, Svg } from './svg';
+import { Text } from './Text';
+
+interface RingProps {
+  pct: number;
+  size: number;
+  tone?: Tone;
+}
+
+export function Ring({ pct, size, tone = 'primary' }: RingProps): ReactNode {
+  const centre = size / 2;
+  const strokeWidth = 4 + size / 20;
+  const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const length = 2 * Math.PI * circle.r;
+  return (
+    <View style={[flex.centre, { width: size, height: size }]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.tintStrong} />
+          {pct > 0 && (
+            <Circle
+              {...circle}
+              stroke={colors[tone]}
+              strokeLinecap="round"
+              strokeDasharray={`${(length * pct) / 100} ${length}`}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant="display" fixed={{ size: size / 4, line: size / 3 }}>
+        {text.common.percent(pct)}
+      </Text>
+    </View>
+  );
+}
+
+interface BarProps extends ViewProps {
+  /** From 0 to 1. */
+  share: number;
+  /** A paler share behind it. */
+  behind?: number;
+  tone?: Tone;
+}
+
+const fill = (share: number, tone: Tone): ReactNode => (
+  <View style={[styles.fill, { width: `${100 * Math.min(1, share)}%`, backgroundColor: colors[tone] }]} />
+);
+
+/** Decoration for a figure that stands beside it in words. */
+export const Bar = ({ share, behind, tone = 'primary', style }: BarProps): ReactNode => (
+  <View aria-hidden style={[styles.track, style]}>
+    {behind !== undefined && fill(behind, 'accent')}
+    {fill(share, tone)}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  fromTop: { transform: [{ rotate: '-90deg' }] },
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.tintStrong },
+  fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.pill },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { Springy } from './motion';
+
+const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_DISTANCE = 20;
+
+let last = { x: 0, y: 0, at: -Infinity };
+
+/** The second half of a double tap must not land on whatever the first one brought under the finger. */
+function isSecondTap({ timeStamp: at, nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): boolean {
+  // A key or a screen reader presses with no position.
+  if (!x && !y) return false;
+  const second = at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_DISTANCE;
+  if (!second) last = { x, y, at };
+  return second;
+}
+
+export interface PressProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  /** For a control, such as a switch, on which two quick taps mean two things. */
+  repeatable?: boolean;
+}
+
+/** Everything that can be tapped: it has a role, shows the press, and acts once on a double tap. */
+export const Press = ({ onPress, repeatable, ...rest }: PressProps): ReactNode => (
+  <Springy role="button" onPress={(event) => (repeatable || !isSecondTap(event)) && onPress?.(event)} {...rest} />
+);

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useTextScale';
+import { flex, size, space, surfaces } from '../theme';
+import type { DecorName } from '../theme/decor';
+import { Decor, Icon } from './Icon';
+import { Press, type PressProps } from './Press';
+import { Text } from './Text';
+
+interface Props extends PressProps {
+  title: string;
+  detail?: string;
+  /** A row with a picture is a raised card. One without is a flat line in a list. */
+  decor?: DecorName;
+  trailing?: ReactNode;
+}
+
+/** A row that leads somewhere. */
+export function Row({ title, detail, decor, trailing, children, style, ...rest }: Props): ReactNode {
+  const large = useLargeText();
+  return (
+    <Press style={[flex.row, styles.row, decor ? [surfaces.raised, styles.card] : surfaces.hairline, style]} {...rest}>
+      {decor && !large && <Decor name={decor} size={36} />}
+      <View style={[flex.grow, styles.words]}>
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {children}
+      </View>
+      {trailing ?? <Icon name="chevron-forward" tone="secondary" size={18} />}
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.button, paddingVertical: space.sm },
+  card: { paddingHorizontal: space.md - 2 },
+  words: { gap: space.hair },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Platform, Text as PlainText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { BROWSER_FONT_PX } from '../hooks/useTextScale';
+import { colors, fonts, typography, type TextVariant, type Tone, type TypeStyle } from '../theme';
+
+// A phone scales text by itself. A browser does so only for sizes given in rem.
+const scalable = (points: number): number =>
+  Platform.OS === 'web' ? (`${points / BROWSER_FONT_PX}rem` as unknown as number) : points;
+
+const styleOf = ({ size, line, font, tone = 'text', tracking, upper }: TypeStyle): TextStyle => ({
+  fontFamily: Platform.OS === 'web' ? `${fonts[font]}, system-ui, sans-serif` : fonts[font],
+  fontSize: scalable(size),
+  lineHeight: scalable(line),
+  color: colors[tone],
+  letterSpacing: tracking,
+  textTransform: upper ? 'uppercase' : undefined,
+  flexShrink: 1,
+});
+
+const sheetOf = <K extends string, V>(source: Record<K, V>, toStyle: (value: V) => TextStyle): Record<K, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries<V>(source).map(([key, value]) => [key, toStyle(value)])),
+  ) as Record<K, TextStyle>;
+
+export const textStyles = sheetOf<TextVariant, TypeStyle>(typography, styleOf);
+const tones = sheetOf<Tone, string>(colors, (color) => ({ color }));
+const styles = StyleSheet.create({ centre: { textAlign: 'center' } });
+
+export interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  centre?: boolean;
+  /** Sets a size that ignores the user's text scale, for text inside a shape that cannot grow. */
+  fixed?: { size: number; line: number };
+}
+
+export function Text({ variant = 'body', tone, centre, fixed, style, ...rest }: Props): ReactNode {
+  const fixedSize = fixed && { fontSize: fixed.size, lineHeight: fixed.line };
+  return (
+    <PlainText
+      allowFontScaling={!fixed}
+      maxFontSizeMultiplier={2}
+      style={[textStyles[variant], tone && tones[tone], centre && styles.centre, fixedSize, style]}
+      {...rest}
+    />
+  );
+}
+
+export const Heading = (props: Props): ReactNode => (
+  <Text role="heading" aria-level={2} variant="overline" {...props} />
+);

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { motion } from '../theme/motion';
+import type { FadeUpProps, ShakeProps, SpringyProps } from './motion';
+
+// In a browser, Animated renders every frame on the thread that handles taps, and CSS does not.
+// public/index.html turns these off for reduced motion.
+
+const shakeFrames = motion.shake.map((x, step) => [
+  `${(100 * step) / (motion.shake.length - 1)}%`,
+  { transform: `translateX(${x}px)` },
+]);
+
+const styles = StyleSheet.create({
+  springy: { transitionProperty: 'transform', transitionDuration: '120ms', userSelect: 'none' },
+  pressed: { transform: `scale(${motion.pressScale})` },
+  fadeUp: {
+    animationKeyframes: [{ from: { opacity: 0, transform: `translateY(${motion.fadeRise}px)` } }],
+    animationDuration: `${motion.fadeMs}ms`,
+    animationFillMode: 'backwards',
+  },
+  shake: { animationKeyframes: [Object.fromEntries(shakeFrames)], animationDuration: `${motion.shakeMs}ms` },
+} as unknown as Record<'springy' | 'pressed' | 'fadeUp' | 'shake', ViewStyle>);
+
+export const Springy = ({ style, ...rest }: SpringyProps): ReactNode => (
+  <Pressable style={({ pressed }) => [styles.springy, style, pressed && styles.pressed]} {...rest} />
+);
+
+export const FadeUp = ({ order = 0, style, ...rest }: FadeUpProps): ReactNode => (
+  <View style={[styles.fadeUp, { animationDelay: `${order * motion.staggerMs}ms` } as ViewStyle, style]} {...rest} />
+);
+
+export const Shake = ({ shaking, children }: ShakeProps): ReactNode => (
+  <View style={shaking && styles.shake}>{children}</View>
+);

@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { Question } from '../../rules/bank/schema';
+import { isSaved } from '../../rules/study/progress';
+import { report } from '../../services/diagnostics';
+import { shareText } from '../../services/share';
+import { readAloud, stopReading } from '../../services/speech';
+import { selectProgress, toggleSavedQuestion } from '../../stores/progress';
+import * as text from '../../text';
+import { IconButton } from '../Button';
+import { Dialog } from '../Dialog';
+import { showShareOutcome, showToast } from '../Toasts';
+
+export function SaveButton({ question: { stateCode, id } }: { question: Question }): ReactNode {
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector((state) => isSaved(selectProgress(state, stateCode), id));
+  return (
+    <IconButton
+      bare
+      repeatable
+      icon={saved ? 'bookmark' : 'bookmark-outline'}
+      label={saved ? text.question.unsave : text.question.save}
+      onPress={() => dispatch(toggleSavedQuestion(stateCode, id))}
+    />
+  );
+}
+
+/** Reads `words` on a tap, and falls silent when they change or leave the screen. */
+export function ReadButton({ words }: { words: string }): ReactNode {
+  const [reading, setReading] = useState<string | null>(null);
+  const speaking = useRef(false);
+
+  function stop(): void {
+    if (speaking.current) stopReading().catch((error: unknown) => report('speech', error));
+    speaking.current = false;
+  }
+  useEffect(() => stop, [words]);
+
+  async function read(): Promise<void> {
+    speaking.current = true;
+    setReading(words);
+    try {
+      await readAloud(words);
+    } catch (error) {
+      report('speech', error);
+      // A browser reports being stopped as an error too.
+      if (speaking.current) showToast(text.question.noVoice);
+    }
+    setReading((current) => (current === words ? null : current));
+  }
+
+  return reading === words ? (
+    <IconButton bare icon="stop-circle-outline" label={text.question.stopReading} onPress={stop} />
+  ) : (
+    <IconButton bare icon="volume-high-outline" label={text.question.read} onPress={read} />
+  );
+}
+
+export function FlagButton({ question }: { question: Question }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const share = () =>
+    shareText(text.question.flagMessage(question.id, question.text, question.choices)).then(showShareOutcome);
+  return (
+    <>
+      <IconButton bare icon="flag-outline" label={text.question.flag} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={text.question.flagTitle}
+          body={text.question.flagBody(question.id)}
+          actions={[{ label: text.question.flagShare, kind: 'primary', onPress: share }]}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { Circle, Line, Polyline, Svg } from 'react-native-svg';

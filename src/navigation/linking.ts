@@ -1,0 +1,35 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { Routes } from './routes';
+
+/** These screens show something in play. Their addresses open Home, which offers Resume or Rejoin. */
+const IN_PLAY = /^\/*(quiz|room|duel\/(play|results))\b/;
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['drivingpermitquiz://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      Quiz: 'quiz',
+      Results: 'results',
+      States: 'states',
+      History: 'history',
+      Settings: 'settings',
+      About: 'about',
+      Unlock: 'unlock',
+      Study: 'study',
+      Topics: 'topics',
+      Signs: 'signs',
+      Saved: 'saved',
+      Search: 'search',
+      Readiness: 'readiness',
+      DuelSetup: 'duel',
+      DuelPlay: 'duel/play',
+      DuelResults: 'duel/results',
+      Host: 'host',
+      Join: 'join',
+      Room: 'room',
+    },
+  },
+  getStateFromPath: (path, config) => getStateFromPath(IN_PLAY.test(path) ? '' : path, config),
+};

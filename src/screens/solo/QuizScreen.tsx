@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Empty } from '../../components/Empty';
+import { Screen } from '../../components/Screen';
+import { WithBank } from '../../components/WithBank';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { goHome, type ScreenProps } from '../../navigation/routes';
+import { prepareCues } from '../../stores/cues';
+import { selectSession, sessionKey } from '../../stores/sessions';
+import { catchUpProgress, finishSession, quitSession } from '../../stores/solo';
+import * as text from '../../text';
+import { MockQuiz } from './MockQuiz';
+import { PracticeQuiz } from './PracticeQuiz';
+
+function Ended(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <Empty decor="flag" title={text.quiz.goneTitle} body={text.quiz.goneBody}>
+        <Button label={text.common.home} onPress={() => goHome(navigation)} />
+      </Empty>
+    </Screen>
+  );
+}
+
+/** Runs the active session of a slot, and owns the ways out of it. */
+export function QuizScreen({ navigation, route: { params: place } }: ScreenProps<'Quiz'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const session = useAppSelector((state) => selectSession(state, place));
+  const active = session?.status === 'active';
+  const guard = useLeaveGuard(active);
+
+  useEffect(() => dispatch(prepareCues(place.slot === 'mock' ? ['tap'] : ['right', 'wrong'])), [dispatch, place.slot]);
+
+  // Another tab can end the session too.
+  if (!session || !active) return guard.leaving ? null : <Ended />;
+
+  const showResults = (): void => navigation.replace('Results', { session: sessionKey(session) });
+  function finish(): void {
+    guard.leave(showResults);
+    dispatch(finishSession(place));
+  }
+  function quit(): void {
+    const answered = dispatch(quitSession(place))?.items.length;
+    guard.leave(answered ? showResults : () => goHome(navigation));
+  }
+  function saveForLater(): void {
+    dispatch(catchUpProgress(place));
+    guard.leave(() => goHome(navigation));
+  }
+
+  const Quiz = session.kind === 'mock' ? MockQuiz : PracticeQuiz;
+  return (
+    <>
+      <WithBank code={place.code}>
+        {(bank) => <Quiz bank={bank} session={session} onQuit={guard.ask} onFinish={finish} />}
+      </WithBank>
+      {guard.asking && (
+        <Dialog
+          title={text.quiz.quitTitle}
+          body={text.quiz.quitBody}
+          closeLabel={text.quiz.keepGoing}
+          onClose={guard.stay}
+          actions={[
+            { label: text.quiz.saveForLater, kind: 'primary', onPress: saveForLater },
+            { label: text.quiz.quit, kind: 'danger', onPress: quit },
+          ]}
+        />
+      )}
+    </>
+  );
+}
