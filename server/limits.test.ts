@@ -33,7 +33,7 @@ describe.each([
   });
 });
 
-test('the longest name fits in a message, and a longer message ends only its own connection', async () => {
+test('a long name fits in a message, and a message that is too long ends only its own connection', async () => {
   const server = await realServer();
   const [host, guest] = await gather(server.dial, 2);
   const name = 'कि\u0902\u0901'.repeat(16);
@@ -122,4 +122,10 @@ test('logs are JSON, with no name, code, id or address', async () => {
   await host.say({ type: 'close' });
   expect(server.logs.map((line) => JSON.parse(line).msg)).toEqual(['socket failed', 'room ended']);
   expect(server.logs.join()).not.toMatch(new RegExp(`Guest|127\\.0|${host.code}|${host.last('welcome')!.playerId}`));
+});
+
+test('a client that never pings is kept alive by the server’s own pings', async () => {
+  const [host] = await gather((await realServer({ HEARTBEAT_MS: '100' })).dial, 1);
+  for (let probes = 0; probes < 3; probes++) await once(host.socket, 'ping');
+  expect((await host.say({ type: 'close' }))[0]?.type).toBe('error');
 });
