@@ -32,10 +32,10 @@ export const LARGE_VEHICLES: Drawings = {
     ),
   'scene-bus-two-lane': () =>
     tile(
-      { span: 190 },
+      { span: 240 },
       twoWayRoad(LINE.brokenYellow),
-      at(-HALF_LANE, -25, schoolBus(), HEADING.down),
-      at(HALF_LANE, 61, yourCar()),
+      at(-HALF_LANE, -62, schoolBus(), HEADING.down),
+      at(HALF_LANE, 86, yourCar()),
     ),
   'scene-bus-four-lane': () =>
     tile({ span: 214 }, fourLaneRoad(), at(-OUTER_LANE, -36, schoolBus(), HEADING.down), at(RIGHT_LANE, 70, yourCar())),

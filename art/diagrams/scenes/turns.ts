@@ -32,7 +32,7 @@ export const TURNS: Drawings = {
       [HEADING.left, HEADING.right].map((heading) => turned(heading, wideApproach(half))),
       approach({ mouth: WIDE, lines, oneWay: true }),
       laneLines(lines, -WIDE - 6, -FAR),
-      [-LANE, 0, LANE].map((x) => at(x, 130, straightArrow())),
+      [-LANE, LANE].map((x) => at(x, 200, straightArrow())),
       at(0, 198, yourCar()),
     );
   },
