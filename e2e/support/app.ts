@@ -16,10 +16,12 @@ export const withoutIcons = (text: string) => text.replace(/[\ue000-\uf8ff]/g, '
 
 /** One device, used as a person uses it. */
 export class App {
-  faults: string[] = [];
   private lastTap = { x: 0, y: 0, at: 0 };
 
-  constructor(public page: Page) {
+  constructor(
+    public page: Page,
+    public faults: string[] = [],
+  ) {
     page.on('pageerror', (error) => this.faults.push(`Uncaught: ${error.message}`));
     page.on('request', (request) => {
       const { protocol, hostname } = new URL(request.url());
@@ -86,6 +88,39 @@ export class App {
     await this.tap('unlock-buy');
     await expect(this.id('home-primary')).toBeVisible();
   }
+
+  /** Puts records on the device before the app has run. */
+  async store(records: Record<string, string>) {
+    await this.page.goto('/manifest.json');
+    await this.page.evaluate(
+      (pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)),
+      Object.entries(records),
+    );
+  }
+
+  /** Closes the page with no warning to the app, and opens a new one on the same device. */
+  async killAndRelaunch() {
+    const context = this.page.context();
+    await this.page.close();
+    const relaunched = new App(await context.newPage(), this.faults);
+    await relaunched.open();
+    return relaunched;
+  }
+
+  /** Uses up the browser's real quota, to the last character. */
+  fillStorage = () =>
+    this.page.evaluate(() => {
+      let filler = localStorage.getItem('filler') ?? '';
+      for (let size = 2 ** 22; size >= 1; size /= 2) {
+        try {
+          localStorage.setItem('filler', filler + 'x'.repeat(size));
+          filler += 'x'.repeat(size);
+        } catch (error) {
+          if (error.name !== 'QuotaExceededError') throw error;
+        }
+      }
+    });
+  freeStorage = () => this.page.evaluate(() => localStorage.removeItem('filler'));
 
   storage = () => this.page.evaluate(() => ({ ...localStorage }) as Record<string, string>);
 

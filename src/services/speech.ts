@@ -1,9 +1,20 @@
 import { speak, stop } from 'expo-speech';
 
-/** Reads text in the device's own voice. Resolves when it ends or is stopped. */
-export const readAloud = (text: string): Promise<void> =>
-  new Promise((resolve, reject) =>
-    speak(text, { language: 'en-US', onDone: resolve, onStopped: resolve, onError: reject }),
-  );
+let current: { end: () => void } | null = null;
 
-export const stopReading = stop;
+export async function stopReading(): Promise<void> {
+  if (!current) return;
+  current.end();
+  current = null;
+  await stop();
+}
+
+/** Reads text in the device's own voice, in place of whatever is being read. Resolves when it ends or is stopped. */
+export async function readAloud(text: string): Promise<void> {
+  await stopReading();
+  // A browser reports being stopped as an error, by when this promise has already resolved.
+  return new Promise((resolve, reject) => {
+    current = { end: resolve };
+    speak(text, { language: 'en-US', onDone: resolve, onStopped: resolve, onError: reject });
+  });
+}

@@ -4,7 +4,16 @@ import { generateSW } from 'workbox-build';
 import { EXPO_ENV, run } from '../run';
 import { filesIn, write } from './files';
 
-export const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+
+/** Writes the compressed copies that the server sends. */
+export function compress(folder: string): void {
+  for (const file of filesIn(folder).filter((path) => /\.(js|json|html)$/.test(path))) {
+    const bytes = readFileSync(file);
+    write(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    write(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
 
 export async function buildWeb(folder: string): Promise<void> {
   run(`npx expo export --platform web --output-dir ${folder}`, { ...EXPO_ENV, ...TREE_SHAKING });
@@ -23,9 +32,5 @@ export async function buildWeb(folder: string): Promise<void> {
   });
   if (warnings.length) throw new Error(warnings.join('\n'));
 
-  for (const file of filesIn(folder).filter((path) => /\.(js|json|html)$/.test(path))) {
-    const bytes = readFileSync(file);
-    write(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    write(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-  }
+  compress(folder);
 }

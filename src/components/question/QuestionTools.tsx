@@ -27,29 +27,26 @@ export function SaveButton({ question: { stateCode, id } }: { question: Question
 
 /** Reads `words` on a tap, and falls silent when they change or leave the screen. */
 export function ReadButton({ words }: { words: string }): ReactNode {
-  const [reading, setReading] = useState<string | null>(null);
-  const speaking = useRef(false);
+  const [reading, setReading] = useState(false);
+  const isMine = useRef(false);
 
   function stop(): void {
-    if (speaking.current) stopReading().catch((error: unknown) => report('speech', error));
-    speaking.current = false;
+    if (isMine.current) stopReading().catch((error: unknown) => report('speech', error));
   }
   useEffect(() => stop, [words]);
 
   async function read(): Promise<void> {
-    speaking.current = true;
-    setReading(words);
+    setReading((isMine.current = true));
     try {
       await readAloud(words);
     } catch (error) {
       report('speech', error);
-      // A browser reports being stopped as an error too.
-      if (speaking.current) showToast(text.question.noVoice);
+      showToast(text.question.noVoice);
     }
-    setReading((current) => (current === words ? null : current));
+    setReading((isMine.current = false));
   }
 
-  return reading === words ? (
+  return reading ? (
     <IconButton bare icon="stop-circle-outline" label={text.question.stopReading} onPress={stop} />
   ) : (
     <IconButton bare icon="volume-high-outline" label={text.question.read} onPress={read} />

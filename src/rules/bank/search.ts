@@ -6,7 +6,7 @@ const fold = (text: string): string =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’‘`]|,(?=\d{3})/g, '')
-    .replace(/(\d)([a-z])/g, '$1 $2')
+    .replace(/(\d|\bu(?=turn))([a-z])/g, '$1 $2')
     .replace(/[\s!-/:-@[-^{-~“”–—]+/g, ' ')
     .trim();
 
@@ -16,8 +16,8 @@ export function createSearch<T>(items: readonly T[], textOf: (item: T) => string
   return (query) => {
     index ??= items.map((item) => ({ item, text: ` ${fold(textOf(item))}` }));
     const phrase = fold(query.slice(0, MAX_QUERY_LENGTH));
-    // "signs" should find "sign" too.
-    const starts = phrase.split(' ').map((word) => ` ${word.length > 3 ? word.replace(/s$/, '') : word}`);
+    // "signs" and "buses" should find "sign" and "bus" too.
+    const starts = phrase.split(' ').map((word) => ` ${word.length > 3 ? word.replace(/e?s$/, '') : word}`);
     const found = index.filter(({ text }) => starts.every((start) => text.includes(start)));
     const exact = ({ text }: { text: string }): number => Number(text.includes(` ${phrase}`));
     return found.sort((a, b) => exact(b) - exact(a)).map(({ item }) => item);

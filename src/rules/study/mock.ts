@@ -24,10 +24,11 @@ export function mockShares(bank: Bank, adult: boolean): Map<string, number> {
     (fact) => fact.rule,
     () => 1,
   );
+  // A rule of many facets counts for more than a plain rule, but for less than as many rules.
   const weightOf = ({ rule, topic, questions: [question] }: Fact): number =>
     ((isCore(question, adult) ? CORE_WEIGHT : 1) *
       (topic === 'signs' && isRoadSign(question.imageKey) ? ROAD_SIGN_WEIGHT : 1)) /
-    facets.get(rule)!;
+    Math.sqrt(facets.get(rule)!);
   const topicWeights = sumBy(bank.facts, (fact) => fact.topic, weightOf);
   return new Map(
     bank.facts.map((fact) => [

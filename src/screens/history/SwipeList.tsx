@@ -40,9 +40,9 @@ export function SwipeList<T extends { id: string }>({ items, renderRow, onDelete
       useNativeDriver={false}
       rightOpenValue={-OPEN_WIDTH}
       swipeGestureBegan={() => (swiping.current = true)}
-      swipeGestureEnded={(id, { gestureState }) => {
+      swipeGestureEnded={(id, { translateX }) => {
         const item = items.find((candidate) => candidate.id === id);
-        if (item && gestureState.dx < -FULL_SWIPE) onDelete(item);
+        if (item && translateX < -FULL_SWIPE) onDelete(item);
       }}
       renderItem={({ item }) => (
         <View onTouchStart={rest} onPointerDown={rest} style={styles.front}>

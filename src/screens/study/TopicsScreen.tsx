@@ -21,6 +21,7 @@ function Topics({ bank }: BankProps): ReactNode {
       <View>
         {topics.map(({ subject, seen, mastered, total }) => (
           <Row
+            testID="topic"
             key={subject}
             title={text.subjects[subject]}
             detail={text.study.mastery(seen, mastered, total)}

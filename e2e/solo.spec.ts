@@ -1,0 +1,149 @@
+import { BANKS } from '../content';
+import { expect, test } from './support/test';
+import { doubleTap } from './support/touch';
+
+test.beforeEach(({ app }) => app.open());
+
+test('setup gives the length and topic chosen, and the real count when a topic has fewer', async ({ app }) => {
+  const count = BANKS.CA.filter((q) => q.topic === 'distraction' && !q.retired).length;
+  await app.tap('home-solo');
+  await expect(app.text('Other')).toHaveCount(0);
+  await app.choose('50');
+  await app.choose('Distracted driving');
+  await app.press(`Start ${count} questions`);
+  await expect(app.id('progress')).toHaveText(`1 of ${count}`);
+  const asked = await app.finish();
+  expect(new Set(asked.map((q) => q.id)).size).toBe(count);
+  await expect(app.id('verdict')).toContainText('Topic: Distracted driving');
+});
+
+test('Quit asks, and keeps the answers with no pass or fail', async ({ app }) => {
+  await app.tap('home-primary');
+  await app.answer(true);
+  await app.press('Quit');
+  await app.press('Keep going');
+  await app.tap('next');
+  await app.answer(false);
+  await app.press('Quit');
+  await app.press(/^Quit$/);
+  await expect(app.id('verdict')).toContainText('Quit after 2');
+  await app.press('Home');
+  await expect(app.id('home-primary')).toContainText('Start practicing');
+  await app.press('History');
+  await expect(app.id('history-row')).toContainText(['Quit after 2']);
+});
+
+test('a session quit with no answers is not listed', async ({ app }) => {
+  await app.tap('home-primary');
+  await app.press('Quit');
+  await app.press(/^Quit$/);
+  await app.press('History');
+  await expect(app.text('No sessions yet')).toBeVisible();
+});
+
+test('the browser’s Back behaves as Quit, every time, and a new session asks before replacing a saved one', async ({
+  app,
+  page,
+}) => {
+  await app.tap('home-primary');
+  await app.answer(true);
+  for (const choice of ['Keep going', 'Keep going', 'Save for later']) {
+    await page.evaluate(() => history.back());
+    await app.press(choice);
+  }
+  await expect(app.id('home-primary')).toContainText('Question 1 of 10 · 1 right so far');
+  await app.tap('home-solo');
+  await app.tap('solo-start');
+  await app.press('Start new session');
+  await expect(app.id('score')).toHaveText('0 right');
+  await app.open('/history');
+  await expect(app.id('history-row')).toContainText(['Quit after 1']);
+});
+
+test('a double tap acts once', async ({ app }) => {
+  await doubleTap(app.id('home-primary'));
+  await expect(app.id('score')).toHaveText('0 right');
+  for (let position = 1; position < 10; position++) {
+    await app.answer(true);
+    await doubleTap(app.id('next'));
+    await expect(app.id('progress')).toHaveText(`${position + 1} of 10`);
+    await expect(app.id('explanation')).toHaveCount(0);
+  }
+  await app.answer(false);
+  await doubleTap(app.id('next'));
+  await expect(app.id('verdict')).toContainText('9 of 10 right');
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('the keys 1 to 4 and Enter work, a streak shows, and feedback is announced', async ({ app, page }) => {
+  await app.tap('home-primary');
+  await page.keyboard.press('4');
+  await page.keyboard.press('Enter');
+  for (const position of [1, 2, 3]) {
+    await expect(app.id('progress')).toHaveText(`${position} of 10`);
+    const question = await app.question();
+    await page.keyboard.press(String(question.keyAt + 1));
+    await expect(page.getByRole('status')).toContainText(/^Right/);
+    if (position === 3) await expect(app.text('3 in a row')).toBeVisible();
+    await page.keyboard.press('Enter');
+  }
+  await expect(app.id('score')).toHaveText('3 right · 100%');
+});
+
+test('on a small phone the explanation scrolls into view and Next stays put', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tap('home-primary');
+  const place = await app.id('next').boundingBox();
+  for (let position = 1; position < 6; position++) {
+    await app.answer(false);
+    await expect(app.id('explanation')).toBeInViewport({ ratio: 0.98 });
+    expect(await app.id('next').boundingBox()).toEqual(place);
+    await app.tap('next');
+    await expect(app.id('question')).toBeInViewport();
+  }
+});
+
+test('Retry missed asks exactly the missed questions, and says what it is', async ({ app }) => {
+  await app.tap('home-primary');
+  const asked = await app.finish((position) => position > 2);
+  await expect(app.text('Fail')).toBeVisible();
+  await app.press('Retry missed');
+  const retried = await app.finish();
+  expect(retried.map((q) => q.id).sort()).toEqual([asked[0].id, asked[1].id].sort());
+  await expect(app.id('verdict')).toContainText('Retry');
+  await app.press('Home');
+  await expect(app.id('home-review')).toContainText('2 questions');
+});
+
+test('sound and haptics play with an answer, and make no call when off', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.cues = [];
+    HTMLMediaElement.prototype.play = async function () {
+      window.cues.push(this.src.split('/').pop());
+    };
+    navigator.vibrate = () => !!window.cues.push('haptic');
+  });
+  await app.open();
+  await app.tap('home-primary');
+  await app.answer(false);
+  await expect.poll(() => page.evaluate(() => window.cues.sort())).toEqual(['haptic', 'wrong.wav']);
+
+  await app.open('/settings');
+  for (const name of ['Sound', 'Haptics']) await app.tap(page.getByRole('switch', { name }));
+  await app.open();
+  await app.tap('home-primary');
+  await app.tap('next');
+  await app.answer(true);
+  await app.tap('next');
+  expect(await page.evaluate(() => window.cues)).toEqual([]);
+});
+
+test('the display name is kept as typed text, and a long one is refused with the cause', async ({ app, page }) => {
+  await app.press('Settings');
+  const field = page.getByLabel('Default display name');
+  await field.fill('  Zoë <b>  ');
+  await field.fill('x'.repeat(17));
+  await expect(app.text('Use 16 characters or fewer.')).toBeVisible();
+  await app.open('/settings');
+  await expect(field).toHaveValue('Zoë <b>');
+});

@@ -1,0 +1,65 @@
+import { BANKS } from '../../../content';
+import { createBank, type Bank } from '../bank/bank';
+import type { Question } from '../bank/schema';
+import { STATE_CODES, type StateCode } from '../bank/states';
+import { seeded, type Random } from '../random';
+import { answer, complete, moveTo, type SoloSession } from '../solo/session';
+import { NO_PROGRESS, type Learner, type Progress } from '../study/progress';
+import { sessionFor, type SessionRequest } from '../study/request';
+import { learnFrom } from '../study/schedule';
+
+export const banks = Object.fromEntries(STATE_CODES.map((code) => [code, createBank(code, BANKS[code])])) as Record<
+  StateCode,
+  Bank
+>;
+
+export const START = new Date(2027, 0, 6, 16).getTime();
+export const MINUTE = 60_000;
+const ANSWER_MS = 20_000;
+
+/** Null leaves the question blank. */
+type Policy = (question: Question, position: number) => boolean | null;
+
+/** One learner's use of the rules, with no screens or storage. */
+export class Student {
+  progress: Progress = NO_PROGRESS;
+  now = START;
+  adult = false;
+  testDate: string | null = null;
+  random: Random;
+
+  constructor(
+    public bank: Bank = banks.CA,
+    seed = 1,
+  ) {
+    this.random = seeded(seed);
+  }
+
+  get learner(): Learner {
+    return { cards: this.progress.cards, adult: this.adult, testDate: this.testDate, now: this.now };
+  }
+
+  start = (request: SessionRequest): SoloSession =>
+    sessionFor(request, `id-${this.now}`, this.bank, this.learner, this.random)!;
+
+  questionsOf = (session: SoloSession): Question[] => session.items.map((item) => this.bank.byId.get(item.questionId)!);
+
+  answer(session: SoloSession, right: boolean): SoloSession {
+    const { questionId, order } = session.items[session.position];
+    const keyAt = order.indexOf(this.bank.byId.get(questionId)!.correctIndex);
+    this.now += ANSWER_MS;
+    const shownIndex = right ? keyAt : (keyAt + 1) % order.length;
+    return answer(session, this.bank, { position: session.position, shownIndex, ms: ANSWER_MS, at: this.now });
+  }
+
+  sit(request: SessionRequest, policy: Policy): SoloSession {
+    let session = this.start(request);
+    for (const [position, question] of this.questionsOf(session).entries()) {
+      const right = policy(question, position);
+      session = moveTo(right === null ? session : this.answer(session, right), position + 1);
+    }
+    const learned = learnFrom(complete(session, this.bank, this.now), this.bank, this.progress);
+    this.progress = learned.progress;
+    return learned.session;
+  }
+}

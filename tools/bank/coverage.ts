@@ -1,0 +1,50 @@
+import { BANKS } from '../../content';
+import diagrams from '../../content/diagrams.json';
+import RULES from '../../content/rules.json';
+import signs from '../../content/signs.json';
+import { isRoadSign, subjectOf } from '../../src/rules/bank/bank';
+import type { Question } from '../../src/rules/bank/schema';
+import type { StateCode } from '../../src/rules/bank/states';
+import { sumBy } from '../../src/rules/math';
+import type { Allowed } from './faults';
+
+const PICTURE_KINDS = new Map([...signs, ...diagrams].map(({ key, kind }) => [key, isRoadSign(key) ? 'sign' : kind]));
+
+export const allowedIn = (code: StateCode): Allowed => ({
+  rules: new Set([...RULES[code].confirmed, ...RULES[code].lawOnly]),
+  pictures: new Set(PICTURE_KINDS.keys()),
+});
+
+export const askedIn = (code: StateCode): Question[] => BANKS[code].filter((question) => !question.retired);
+
+type Tally = Record<string, number>;
+const tally = <T>(items: T[], keyOf: (item: T) => string): Tally => Object.fromEntries(sumBy(items, keyOf, () => 1));
+
+export interface Coverage {
+  questions: number;
+  rules: number;
+  withPicture: number;
+  uncovered: string[];
+  byRule: Tally;
+  byTopic: Tally;
+  bySubject: Tally;
+  /** Different pictures in use, by kind. */
+  pictures: Tally;
+}
+
+export function coverageOf(code: StateCode): Coverage {
+  const questions = askedIn(code);
+  const byRule = tally(questions, (q) => q.rule);
+  const imageKeys = questions.flatMap((q) => q.imageKey ?? []);
+  const uncovered = RULES[code].confirmed.filter((rule) => !byRule[rule]);
+  return {
+    questions: questions.length,
+    rules: RULES[code].confirmed.length - uncovered.length,
+    withPicture: imageKeys.length,
+    uncovered,
+    byRule,
+    byTopic: tally(questions, (q) => q.topic),
+    bySubject: tally(questions, subjectOf),
+    pictures: tally([...new Set(imageKeys)], (key) => PICTURE_KINDS.get(key)!),
+  };
+}

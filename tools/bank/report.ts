@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { BANKS } from '../../content';
+import { STATE_CODES, STATES } from '../../src/rules/bank/states';
+import { allowedIn, askedIn, coverageOf } from './coverage';
+import { copiedFrom, faultsOf } from './faults';
+import { guess } from './guessers';
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { rules: { type: 'boolean' }, handbook: { type: 'string' } },
+});
+const wanted = positionals.map((code) => code.toUpperCase());
+const codes = STATE_CODES.filter((code) => !wanted.length || wanted.includes(code));
+if (codes.length < new Set(wanted).size) {
+  console.error(`Usage: npm run bank -- [${STATE_CODES.join('|')}] [--rules] [--handbook FILE]`);
+  process.exit(2);
+}
+
+const list = (tally: Record<string, number>): string =>
+  Object.entries(tally)
+    .map((pair) => pair.join(' '))
+    .join(', ');
+
+for (const code of codes) {
+  const { questions, rules, uncovered, withPicture, ...by } = coverageOf(code);
+  const copied = values.handbook ? copiedFrom(readFileSync(values.handbook, 'utf8'), BANKS[code]) : [];
+  const faults = [...faultsOf(BANKS[code], allowedIn(code)), ...copied];
+  console.log(
+    `\n${STATES[code].name}: ${questions} questions on ${rules} of ${rules + uncovered.length} confirmed rules`,
+  );
+  console.log(`  Topics: ${list(by.byTopic)}\n  Subjects: ${list(by.bySubject)}`);
+  console.log(`  Pictures: on ${withPicture} questions. Different ones: ${list(by.pictures)}`);
+  console.log(`  Rules with no question: ${uncovered.join(' ') || 'none'}`);
+  if (values.rules) console.log(`  Questions by rule: ${list(by.byRule)}`);
+  console.log('  Rule-blind guessers, in points from chance on the questions where each has a preference:');
+  for (const { name, edge, applies } of guess(askedIn(code)))
+    console.log(`    ${edge.toFixed(1).padStart(5)}  ${name} (${applies})`);
+  console.log(`  Faults: ${faults.join('\n    ') || 'none'}`);
+  if (faults.length) process.exitCode = 1;
+}
