@@ -11,6 +11,7 @@ import {
   entitlementShelf,
   installIdShelf,
   progressShelf,
+  seatShelf,
   sessionShelf,
   settingsShelf,
   slotShelf,
@@ -18,6 +19,7 @@ import {
 import type { Shelf } from '../services/storage/vault';
 import { uuid } from '../services/uuid';
 import { deviceChanged } from './device';
+import { seatFound } from './liveSeat';
 import { progressSet } from './progress';
 import { slotSet } from './sessions';
 import { DEFAULT_SETTINGS, selectStateCode, settingsSet } from './settings';
@@ -36,7 +38,12 @@ const read =
     });
 
 const readAccount = (): Thunk<Promise<void>> => async (dispatch) => {
-  const [settings, entitlement] = await Promise.all([dispatch(read(settingsShelf)), dispatch(read(entitlementShelf))]);
+  const [settings, entitlement, seat] = await Promise.all([
+    dispatch(read(settingsShelf)),
+    dispatch(read(entitlementShelf)),
+    dispatch(read(seatShelf)),
+  ]);
+  dispatch(seatFound(seat));
   dispatch(settingsSet(settings ?? DEFAULT_SETTINGS));
   dispatch(entitlementSet(entitlement ?? NOT_OWNED));
 };

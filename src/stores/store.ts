@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { deviceSlice } from './device';
+import { liveSeatSlice } from './liveSeat';
 import { progressSlice } from './progress';
 import { sessionsSlice } from './sessions';
 import { settingsSlice } from './settings';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   unlockSlice,
   progressSlice,
   sessionsSlice,
+  liveSeatSlice,
 ).withLazyLoadedSlices<LazySlices>();
 
 export const store = configureStore({ reducer: rootReducer, devTools: __DEV__ });

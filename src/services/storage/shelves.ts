@@ -38,6 +38,13 @@ export const installIdShelf = plainShelf('installId', v.string());
 /** The local billing's own record of a test purchase: its transaction id. */
 export const testPurchaseShelf = plainShelf('testPurchase', v.string());
 
+export const playerIdShelf = plainShelf('playerId', v.string());
+
+/** The live room that this device is in, and when it last saw the game move on. */
+const SeatSchema = v.object({ code: v.string(), seenAt: v.number() });
+export type Seat = v.InferOutput<typeof SeatSchema>;
+export const seatShelf = plainShelf('seat', SeatSchema);
+
 export const progressShelf = (code: StateCode): Shelf<Progress> => ({ key: `progress:${code}`, codec: progressCodec });
 
 export const sessionShelf = (key: string): Shelf<SoloSession> => ({ key, codec: sessionCodec });
