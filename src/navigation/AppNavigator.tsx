@@ -16,6 +16,7 @@ import { linking } from './linking';
 import type { Routes, ScreenProps } from './routes';
 
 const extras = deferred(() => import('./extras'));
+const games = deferred(() => import('./games'));
 
 /** Long enough for a learner who taps Start at once to have the first question before anything else loads. */
 const QUIET_START_MS = 1500;
@@ -51,6 +52,12 @@ const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Saved: extras.screen((m) => m.SavedScreen),
   Search: extras.screen((m) => m.SearchScreen),
   Readiness: extras.screen((m) => m.ReadinessScreen),
+  Host: behindLock(
+    () => 'host',
+    games.screen((m) => m.HostScreen),
+  ),
+  Join: games.screen((m) => m.JoinScreen),
+  Room: games.screen((m) => m.RoomScreen),
 };
 
 const Stack = createNativeStackNavigator();

@@ -1,3 +1,5 @@
 // Everything that needs Reanimated or gesture-handler. It is one piece, because code that two deferred pieces
 // share moves into the first load.
-export {};
+export { HostScreen } from '../screens/live/HostScreen';
+export { JoinScreen } from '../screens/live/JoinScreen';
+export { RoomScreen } from '../screens/live/RoomScreen';

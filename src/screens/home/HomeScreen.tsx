@@ -19,6 +19,7 @@ import { flex } from '../../theme';
 import { HomeHeader } from './HomeHeader';
 import { GameCards, SoloCards } from './ModeCards';
 import { PrimaryAction } from './PrimaryAction';
+import { RejoinRow } from './RejoinRow';
 import { ReviewRow } from './ReviewRow';
 
 function Home({ bank }: BankProps): ReactNode {
@@ -34,6 +35,7 @@ function Home({ bank }: BankProps): ReactNode {
   return (
     <Screen>
       <HomeHeader state={state} returning={returning} />
+      <RejoinRow />
       <PrimaryAction state={state} returning={returning} onStart={() => start(quickPractice())} />
       {(readiness.stage !== 'unknown' || plan) && (
         <ReadinessCard

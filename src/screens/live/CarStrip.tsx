@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Decor } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { RevealView, RoomView } from '../../rules/live/messages';
+import * as text from '../../text';
+import { flex, space } from '../../theme';
+import { liveLook } from '../../theme/live';
+import { Explosion } from './Explosion';
+import { useCramped } from './useCramped';
+
+export function CarStrip({ room, reveal }: { room: RoomView; reveal: RevealView | null }): ReactNode {
+  const oneRow = useCramped();
+  const perRow = Math.max(liveLook.carsPerRow, oneRow ? room.players.length : 0);
+  return (
+    <View style={styles.strip}>
+      {room.players.map(({ id, name, alive, connected }) => {
+        const mine = id === room.you;
+        const car = mine ? 'redCar' : 'blueCar';
+        const inThisRound = reveal?.results.some((result) => result.id === id) ?? false;
+        return (
+          <View
+            key={id}
+            accessible
+            role="img"
+            aria-label={text.live.car(name, alive, connected)}
+            style={[flex.centre, { width: `${Math.floor(1000 / perRow) / 10}%` }]}
+          >
+            <View style={!connected && styles.away}>
+              {alive ? (
+                <Decor name={car} size={liveLook.car} />
+              ) : (
+                <Explosion car={car} size={liveLook.car} playing={inThisRound} />
+              )}
+            </View>
+            <Text
+              variant={mine ? 'caption' : 'small'}
+              fixed={liveLook.carName}
+              numberOfLines={1}
+              style={[styles.name, !alive && styles.struck]}
+            >
+              {mine ? text.live.you : name}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: -space.xs,
+    marginBottom: space.hair,
+  },
+  away: { opacity: liveLook.awayOpacity },
+  name: { maxWidth: '94%' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Decor } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { HAS_SERVER } from '../../stores/live';
+import * as text from '../../text';
+import { flex, surfaces } from '../../theme';
+import { LinkNotice } from './LinkNotice';
+import type { EntryForm } from './useEntryForm';
+
+interface Props {
+  title: string;
+  action: string;
+  form: EntryForm;
+  onSubmit: () => void;
+  nameRef?: Ref<TextInput>;
+  /** Shown above the name. */
+  children: ReactNode;
+}
+
+export function EntryLayout({ title, action, form, onSubmit, nameRef, children }: Props): ReactNode {
+  const { refusal } = form;
+  const besideField = refusal === 'Name taken' || refusal === 'Room not found';
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <LinkNotice />
+          {refusal && !besideField && <Notice kind="error" message={refusal} />}
+          <Button testID="live-enter" label={action} busy={form.busy} disabled={!HAS_SERVER} onPress={onSubmit} />
+        </>
+      }
+    >
+      {children}
+      <Field
+        ref={nameRef}
+        label={text.live.name}
+        error={form.nameError}
+        value={form.name}
+        onChangeText={form.setName}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="go"
+        onSubmitEditing={onSubmit}
+      />
+      <View style={[surfaces.inset, flex.row]}>
+        <Decor name="collision" />
+        <View style={flex.grow}>
+          <Text variant="strong">{text.home.live}</Text>
+          <Text variant="detail">{text.live.rules}</Text>
+        </View>
+      </View>
+    </Screen>
+  );
+}

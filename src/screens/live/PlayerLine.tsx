@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Decor } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { flex, size, space, surfaces } from '../../theme';
+import type { DecorName } from '../../theme/decor';
+import { liveLook } from '../../theme/live';
+
+interface Props {
+  decor: DecorName;
+  name: string;
+  /** Those that do not apply are false. */
+  notes: (string | false)[];
+}
+
+export const PlayerLine = ({ decor, name, notes }: Props): ReactNode => (
+  <View testID="live-player" accessible style={[flex.row, surfaces.hairline, styles.line]}>
+    <Decor name={decor} size={liveLook.car} />
+    <View style={[flex.wrap, flex.between, flex.grow]}>
+      <Text variant="strong" style={styles.name}>
+        {name}
+      </Text>
+      {notes.some(Boolean) && <Text variant="detail">{notes.filter(Boolean).join(' · ')}</Text>}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  line: { minHeight: size.target, paddingVertical: space.xs },
+  name: { maxWidth: '100%' },
+});

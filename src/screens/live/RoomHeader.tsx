@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Text } from '../../components/Text';
+import * as text from '../../text';
+import { flex } from '../../theme';
+
+interface Props {
+  title: string;
+  onQuit: () => void;
+  children?: ReactNode;
+}
+
+export const RoomHeader = ({ title, onQuit, children }: Props): ReactNode => (
+  <View style={flex.row}>
+    <IconButton icon="close" label={text.quiz.quit} onPress={onQuit} />
+    <Text testID="live-title" role="heading" variant="action" style={flex.grow}>
+      {title}
+    </Text>
+    {children}
+  </View>
+);

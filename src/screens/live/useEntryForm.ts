@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useEffect, useRef, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { Routes } from '../../navigation/routes';
+import type { Notice } from '../../rules/live/view';
+import { nameProblem } from '../../rules/names';
+import { connect, leaveLive, selectLive } from '../../stores/live';
+import type { Thunk } from '../../stores/store';
+import * as text from '../../text';
+
+export interface EntryForm {
+  name: string;
+  setName: (name: string) => void;
+  nameError: string | null;
+  /** The form was sent as it stands, so its errors are on show. */
+  tried: boolean;
+  /** Clears the errors, which were about the old text. */
+  edited: () => void;
+  /** Why the server said no. */
+  refusal: Notice | null;
+  busy: boolean;
+  /** Sends the request if the name is sound. Null stands for another field that is not. */
+  submit: (request: Thunk | null) => void;
+}
+
+/** What Host and Join share: a name, a link to the server while the form is open, and the way into the room. */
+export function useEntryForm(): EntryForm {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
+  const { phase, pending, notice } = useAppSelector(selectLive);
+  const [name, setName] = useState(useAppSelector(({ settings }) => settings.displayName));
+  const [attempt, setAttempt] = useState<'none' | 'invalid' | 'sent'>('none');
+  const handedOver = useRef(false);
+  const seated = phase !== 'none';
+
+  useEffect(() => {
+    dispatch(connect());
+    return () => {
+      if (!handedOver.current) dispatch(leaveLive());
+    };
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (!seated) return;
+    handedOver.current = true;
+    // Takes the form's place or, when a link opened the form over a room, goes back to that room.
+    navigation.popTo('Room');
+  }, [seated, navigation]);
+
+  const problem = nameProblem(name);
+  const tried = attempt !== 'none';
+  const refusal = attempt === 'sent' ? notice : null;
+  function nameError(): string | null {
+    if (problem === 'tooLong') return text.settings.nameTooLong;
+    if (problem === 'empty') return tried ? text.live.nameEmpty : null;
+    return refusal === 'Name taken' ? refusal : null;
+  }
+
+  return {
+    name,
+    setName(typed) {
+      setName(typed);
+      setAttempt('none');
+    },
+    nameError: nameError(),
+    tried,
+    edited: () => setAttempt('none'),
+    refusal,
+    busy: pending !== null && attempt === 'sent',
+    submit(request) {
+      if (!request || problem) return setAttempt('invalid');
+      setAttempt('sent');
+      dispatch(request);
+    },
+  };
+}
