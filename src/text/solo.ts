@@ -9,10 +9,8 @@ export const question = {
   yourAnswer: 'Your answer, wrong',
   noAnswer: 'No answer',
   answerIs: (answer: string) => `The answer is: ${answer}.`,
-  source: (source: string) =>
-    /^(Vehicle Code|.*\b(Statutes?|Code|F\.S\.) )/.test(source) && !/\bCh\. /.test(source)
-      ? source
-      : `Handbook: ${source}`,
+  /** A source with no page is a statute. */
+  source: (source: string) => (/\bpp?\. /.test(source) ? `Handbook: ${source}` : source),
   save: 'Save question',
   unsave: 'Remove from saved',
   read: 'Read aloud',

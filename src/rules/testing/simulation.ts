@@ -74,7 +74,7 @@ function truth(mind: Mind, mocks: Question[][], bank: Bank, now: number) {
     for (const question of mock) {
       const p = chances.get(question)!;
       for (let right = mock.length; right >= 0; right--)
-        spread[right] = spread[right] * (1 - p) + (right ? spread[right - 1] * p : 0);
+        spread[right] = spread[right]! * (1 - p) + (right ? spread[right - 1]! * p : 0);
     }
     const passing = spread.slice(neededToPass(mock.length, bank.state.passMarkPct));
     return { score: sum(mock, (q) => chances.get(q)!) / mock.length, pass: passing.reduce((a, b) => a + b) };

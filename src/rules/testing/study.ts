@@ -45,7 +45,7 @@ export class Student {
   questionsOf = (session: SoloSession): Question[] => session.items.map((item) => this.bank.byId.get(item.questionId)!);
 
   answer(session: SoloSession, right: boolean): SoloSession {
-    const { questionId, order } = session.items[session.position];
+    const { questionId, order } = session.items[session.position]!;
     const keyAt = order.indexOf(this.bank.byId.get(questionId)!.correctIndex);
     this.now += ANSWER_MS;
     const shownIndex = right ? keyAt : (keyAt + 1) % order.length;

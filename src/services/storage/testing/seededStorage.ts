@@ -16,13 +16,13 @@ export function seededStorage(count: number, now = Date.now(), chanceRight = 0.7
   const sit = (request: SessionRequest) => student.sit(request, () => student.random() < chanceRight);
   const played = Array.from({ length: Math.min(count, PLAYED) }, (_, index) => {
     student.now += GAP;
-    return sit(MIX[index % MIX.length]);
+    return sit(MIX[index % MIX.length]!);
   });
   const all = count >= 100 ? sit(practice(Infinity)) : null;
 
   // Older sessions repeat those that were played, which is much quicker than playing thousands.
   const records = Array.from({ length: count }, (_, age) => {
-    const session = age % 100 === 99 ? all! : played[age % played.length];
+    const session = age % 100 === 99 ? all! : played[age % played.length]!;
     const id = `00000000-0000-4000-8000-${String(age).padStart(12, '0')}`;
     return [sessionKey({ ...session, id, startedAt: now - (age + 1) * GAP }), seal(sessionCodec, session)];
   });
