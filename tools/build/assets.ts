@@ -5,7 +5,7 @@ import signs from '../../content/signs.json';
 import { CUES } from '../../src/theme/cues';
 import { DECOR_FILES } from '../../src/theme/decor';
 import { PHONE, WEB, write } from './files';
-import { buildFonts, FONT_NAMES, GLYPHS } from './fonts';
+import { advanceWidths, buildFonts, FONT_NAMES, GLYPHS } from './fonts';
 import { buildPictures, PICTURE_KEYS } from './pictures';
 import { buildSounds } from './sounds';
 
@@ -40,6 +40,10 @@ export async function buildAssets(): Promise<void> {
       requires('SOUNDS', Object.keys(CUES), (name) => `sounds/${name}.wav`) +
       requires('FONTS', FONT_NAMES, (name) => `fonts/${name}.ttf`),
   );
+
+  // Only the duel reads these, so they have a file of their own that stays out of the first load.
+  const detailed = diagrams.filter(({ legibleSmall }) => !legibleSmall).map(({ key }) => key);
+  write(`${PHONE}/measures.ts`, constant('MEASURES', '', { advances: advanceWidths(), detailed }));
 
   const license = readFileSync('node_modules/@expo/vector-icons/LICENSE', 'utf8');
   const terms = license

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { parse } from 'opentype.js';
 import subsetFont from 'subset-font';
 import { ICON_NAMES } from '../../src/theme/icons';
 import { fonts } from '../../src/theme/typography';
@@ -22,6 +23,13 @@ const FACES: Record<string, [file: string, characters: string]> = {
   Ionicons: [`${ICONS}/Fonts/Ionicons.ttf`, Object.values(GLYPHS).join('')],
 };
 export const FONT_NAMES = Object.keys(FACES);
+
+/** The width of each bundled character in ems, rounded up. Semibold is the widest weight that a question is set in. */
+export function advanceWidths(): Record<string, number> {
+  const font = parse(new Uint8Array(readFileSync(inter('600SemiBold'))).buffer);
+  const emsOf = (character: string): number => (font.charToGlyph(character).advanceWidth ?? 0) / font.unitsPerEm;
+  return Object.fromEntries([...LATIN].map((character) => [character, Math.ceil(1000 * emsOf(character)) / 1000]));
+}
 
 export async function buildFonts(): Promise<void> {
   for (const [name, [file, characters]] of Object.entries(FACES)) {

@@ -1,0 +1,26 @@
+import { expect, test } from '@jest/globals';
+import { leaderOf, missedByBoth, missesOf, momentsOf, revealedRounds, scoresOf, type Moment } from './score';
+import { revealAfter } from './testing/matches';
+
+test.each<[string, string, string, Moment[]]>([
+  ['winning the first round', '1', '0', []],
+  ['the first lead after a level start', '11', '10', [{ kind: 'lead', player: 0 }]],
+  ['drawing level', '10', '01', [{ kind: 'level' }]],
+  ['staying level', '101', '011', []],
+  ['overtaking', '100', '011', [{ kind: 'lead', player: 1 }]],
+  ['getting back a lead that nobody else held', '101', '010', []],
+  ['three in a row', '111', '000', [{ kind: 'streak', player: 0, length: 3 }]],
+  ['four in a row', '1111', '0000', []],
+  ['five in a row', '00000', '11111', [{ kind: 'streak', player: 1, length: 5 }]],
+  ['the round before the last', '000000', '000000', [{ kind: 'final' }]],
+])('the moments of %s', (_, first, second, moments) => {
+  expect(momentsOf(revealAfter(first, second))).toEqual(moments);
+});
+
+test('a tie stays a tie, and misses are told apart', () => {
+  const rounds = revealedRounds(revealAfter('1001', '0101'));
+  expect(scoresOf(rounds)).toEqual([2, 2]);
+  expect(leaderOf(scoresOf(rounds))).toBeNull();
+  expect(missesOf(rounds, 0)).toEqual([rounds[1], rounds[2]]);
+  expect(rounds.filter(missedByBoth)).toEqual([rounds[2]]);
+});

@@ -1,0 +1,28 @@
+import { TEST_BANKS } from '../../live/testing/fixtures';
+import { seeded } from '../../random';
+import { advance, COUNT_IN_MS, createMatch, dueAt, type Match, type Player } from '../match';
+
+/** In a test question the first choice is the right one. */
+export const RIGHT = 0;
+export const WRONG = 1;
+
+export const newMatch = (rounds: number, relaxed = false): Match =>
+  createMatch(TEST_BANKS.CA.slice(0, rounds), relaxed, -COUNT_IN_MS, seeded(1));
+
+/** Its first question appeared at time 0. */
+export const startedMatch = (rounds: number, relaxed = false): Match => runOut(newMatch(rounds, relaxed));
+
+export const runOut = (match: Match): Match => advance(match, { type: 'tick' }, dueAt(match)!);
+
+export const answered = (match: Match, player: Player, choice: number, now = 0): Match =>
+  advance(match, { type: 'answer', player, round: match.round, choice }, now);
+
+/** The reveal of the last round played. Each string has a 1 for a right answer and a 0 for a wrong one. */
+export function revealAfter(first: string, second: string, rounds = 7): Match {
+  let match = startedMatch(rounds);
+  for (const [round, outcome] of [...first].entries()) {
+    if (round > 0) match = runOut(match);
+    match = answered(answered(match, 0, outcome === '1' ? RIGHT : WRONG), 1, second[round] === '1' ? RIGHT : WRONG);
+  }
+  return match;
+}
