@@ -5,7 +5,7 @@ import type { IconName } from '../theme/icons';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Press, type PressProps } from './Press';
-import { Text } from './Text';
+import { Text, type Props as TextProps } from './Text';
 
 const TONES = { primary: 'onPrimary', secondary: 'primary', quiet: 'primary', danger: 'wrong' } satisfies Record<
   string,
@@ -13,14 +13,23 @@ const TONES = { primary: 'onPrimary', secondary: 'primary', quiet: 'primary', da
 >;
 export type ButtonKind = keyof typeof TONES;
 
-interface ButtonProps extends PressProps {
+interface ButtonProps extends PressProps, Pick<TextProps, 'fixed'> {
   label: string;
   kind?: ButtonKind;
   icon?: IconName;
   busy?: boolean;
 }
 
-export function Button({ label, kind = 'primary', icon, busy, disabled, style, ...rest }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  busy,
+  fixed,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps): ReactNode {
   const lit = kind === 'primary' && !disabled;
   const tone = disabled ? 'secondary' : TONES[kind];
   return (
@@ -28,7 +37,7 @@ export function Button({ label, kind = 'primary', icon, busy, disabled, style, .
       {lit && <Gradient borderRadius={radius.action + 1} />}
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && <Icon name={icon} tone={tone} size={18} />}
-      <Text variant={kind === 'primary' ? 'action' : 'strong'} tone={tone} centre>
+      <Text variant={kind === 'primary' ? 'action' : 'strong'} tone={tone} fixed={fixed} centre>
         {label}
       </Text>
     </Press>

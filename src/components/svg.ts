@@ -1,1 +1,1 @@
-export { Circle, Line, Polyline, Svg } from 'react-native-svg';
+export { Circle, Line, Path, Polyline, Svg } from 'react-native-svg';

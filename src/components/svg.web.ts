@@ -2,4 +2,5 @@
 export const Svg = 'svg';
 export const Circle = 'circle';
 export const Line = 'line';
+export const Path = 'path';
 export const Polyline = 'polyline';

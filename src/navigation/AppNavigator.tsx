@@ -52,6 +52,18 @@ const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Saved: extras.screen((m) => m.SavedScreen),
   Search: extras.screen((m) => m.SearchScreen),
   Readiness: extras.screen((m) => m.ReadinessScreen),
+  DuelSetup: behindLock(
+    () => 'duel',
+    games.screen((m) => m.DuelSetupScreen),
+  ),
+  DuelPlay: behindLock(
+    () => 'duel',
+    games.screen((m) => m.DuelPlayScreen),
+  ),
+  DuelResults: behindLock(
+    () => 'duel',
+    games.screen((m) => m.DuelResultsScreen),
+  ),
   Host: behindLock(
     () => 'host',
     games.screen((m) => m.HostScreen),

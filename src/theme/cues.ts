@@ -14,6 +14,9 @@ export const CUES = {
   streak: { touch: 'success', notes: [784, 988, 1175, 1568], noteMs: 60 },
   tap: { touch: 'light', notes: [660], noteMs: 20 },
   tick: { touch: 'light', notes: [880], noteMs: 30 },
+  go: { touch: 'heavy', notes: [1319], noteMs: 140 },
+  lead: { touch: 'heavy', notes: [392, 523, 659, 1047], noteMs: 55 },
+  final: { touch: 'heavy', notes: [587, 587, 587, 880], noteMs: 110 },
   win: { touch: 'success', notes: [523, 659, 784, 1047, 1319], noteMs: 90 },
   crash: { touch: 'heavy', notes: [110, 70], noteMs: 160, noise: true },
 } as const satisfies Record<string, CueDesign>;

@@ -28,6 +28,7 @@ export const ICON_NAMES = [
   'search',
   'settings-outline',
   'share-outline',
+  'speedometer',
   'stop-circle-outline',
   'swap-vertical',
   'time-outline',

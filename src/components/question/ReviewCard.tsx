@@ -11,7 +11,7 @@ import { Explanation } from './Explanation';
 import { Picture } from './Picture';
 import { FlagButton, ReadButton, SaveButton } from './QuestionTools';
 
-const AnswerLine = ({ right, label }: { right: boolean; label: string }): ReactNode => (
+export const AnswerLine = ({ right, label }: { right: boolean; label: string }): ReactNode => (
   <View style={styles.line}>
     <View role="img" aria-label={right ? text.question.rightAnswer : text.question.yourAnswer} style={styles.mark}>
       <Icon name={right ? 'checkmark' : 'close'} tone={right ? 'right' : 'wrong'} size={16} />

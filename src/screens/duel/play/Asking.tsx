@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type Role } from 'react-native';
+import { choiceLook } from '../../../components/question/ChoiceButton';
+import { Picture } from '../../../components/question/Picture';
+import { Text } from '../../../components/Text';
+import type { QuestionLayout } from '../../../rules/duel/fit';
+import { currentRound } from '../../../rules/duel/match';
+import * as text from '../../../text';
+import { flex } from '../../../theme';
+import { half } from '../../../theme/duel';
+import { Choice } from './Choice';
+import { MomentBanner } from './MomentBanner';
+import type { Seat } from './seat';
+
+const LIST_ROLE = Platform.OS === 'web' ? ('listbox' as Role) : undefined;
+
+/** The question and this player's choices, from the first sight of them to the end of the reveal. */
+export function Asking({ layout, ...seat }: Seat & { layout: QuestionLayout }): ReactNode {
+  const { duel, player, side, room } = seat;
+  const { question, orders, answers } = currentRound(duel.match);
+  const chosen = answers[player];
+  const revealed = duel.match.phase !== 'question';
+  const hidden = chosen === null ? 'open' : 'faded';
+  return (
+    <>
+      <View style={styles.question}>
+        {question.imageKey && <Picture imageKey={question.imageKey} size={layout.picture} />}
+        <Text
+          testID={`duel-${side}-question`}
+          role="heading"
+          variant="question"
+          textBreakStrategy="simple"
+          fixed={layout.question}
+          style={flex.grow}
+        >
+          {question.text}
+        </Text>
+        {revealed && <MomentBanner {...seat} />}
+      </View>
+      <View role={LIST_ROLE} aria-label={text.duel.choices(duel.setup.names[player])} style={styles.choices}>
+        {orders[player].map((choice, position) => (
+          <Choice
+            // A new round has new buttons, so a finger held down since the last one answers nothing.
+            key={`${duel.match.round}-${position}`}
+            testID={`duel-${side}-choice-${position}`}
+            player={player}
+            round={duel.match.round}
+            choice={choice}
+            label={question.choices[choice]!}
+            look={revealed ? choiceLook(choice, chosen, question.correctIndex) : hidden}
+            selected={revealed && choice === chosen}
+            type={layout.choice}
+            minHeight={room.tier.target}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: half.pictureGap },
+  choices: { gap: half.gap, marginTop: half.gap },
+});

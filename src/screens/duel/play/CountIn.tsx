@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { typeOf } from '../../../rules/duel/fit';
+import { BEAT_MS } from '../../../rules/duel/match';
+import * as text from '../../../text';
+import { flex, radius } from '../../../theme';
+import { duelLook, playerColors } from '../../../theme/duel';
+import { Pop } from '../Pop';
+import type { Seat } from './seat';
+import { useBeats } from './useBeats';
+
+/** The 3-2-1. Both halves show it, and one of them sounds it. */
+export function CountIn({ player, side, room: { tier }, goAt }: Seat & { goAt: number }): ReactNode {
+  const beats = useBeats(goAt, BEAT_MS, side === 'bottom' ? Infinity : 0);
+  const figure = typeOf(tier.text * duelLook.countText);
+  return (
+    <View style={[flex.fill, flex.centre, flex.stack]}>
+      <Pop
+        key={beats}
+        style={[flex.centre, styles.disc, { width: figure.line, backgroundColor: playerColors[player].fill }]}
+      >
+        <Text
+          testID={`duel-${side}-count`}
+          variant="display"
+          fixed={{ size: figure.line / 2, line: figure.line }}
+          style={{ color: playerColors[player].strong }}
+        >
+          {beats}
+        </Text>
+      </Pop>
+      <Text role="heading" variant="subtitle" fixed={typeOf(tier.text)}>
+        {text.duel.getReady}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ disc: { borderRadius: radius.pill } });

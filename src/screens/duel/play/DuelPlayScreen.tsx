@@ -1,0 +1,30 @@
+import { useEffect, type ReactNode } from 'react';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { goHome, type ScreenProps } from '../../../navigation/routes';
+import { prepareCues } from '../../../stores/cues';
+import { DUEL_CUES, quitDuel, selectDuel } from '../../../stores/duel';
+import { Ended } from '../Ended';
+import { Table } from './Table';
+
+/** Runs the match, and owns the ways out of it. */
+export function DuelPlayScreen({ navigation }: ScreenProps<'DuelPlay'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const duel = useAppSelector(selectDuel);
+  const over = duel?.match.phase === 'over';
+  const guard = useLeaveGuard(duel !== null && !over);
+
+  useEffect(() => dispatch(prepareCues(DUEL_CUES)), [dispatch]);
+  useEffect(() => {
+    if (over) navigation.replace('DuelResults');
+  }, [over, navigation]);
+
+  if (!duel) return guard.leaving ? null : <Ended />;
+  if (over) return null;
+
+  function quit(): void {
+    guard.leave(() => goHome(navigation));
+    dispatch(quitDuel());
+  }
+  return <Table duel={duel} quitting={{ asking: guard.asking, ask: guard.ask, stay: guard.stay, quit }} />;
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { typeOf } from '../../../rules/duel/fit';
+import { momentsOf, type Moment } from '../../../rules/duel/score';
+import { colors, radius, space } from '../../../theme';
+import { duelLook, duelMotion, playerColors } from '../../../theme/duel';
+import type { IconName } from '../../../theme/icons';
+import { Pop } from '../Pop';
+import type { Seat } from './seat';
+import { wordsFor } from './words';
+
+const ICONS: Record<Moment['kind'], IconName> = {
+  lead: 'speedometer',
+  streak: 'flame',
+  level: 'swap-vertical',
+  final: 'flag-outline',
+};
+
+const NEUTRAL = { strong: colors.primary, fill: colors.tint };
+
+/** Cheers a reveal. It lies over the question, which has been read by now, and never over the choices. */
+export function MomentBanner({ duel: { match, setup }, player, side, room }: Seat): ReactNode {
+  const isRivalStreak = (moment: Moment): number => Number(moment.kind === 'streak' && moment.player !== player);
+  const [first, second] = momentsOf(match).sort((a, b) => isRivalStreak(a) - isRivalStreak(b));
+  if (!first) return null;
+  const { text: textSize, label } = room.tier;
+  const owner = 'player' in first ? first.player : null;
+  const { strong, fill } = owner === null ? NEUTRAL : playerColors[owner];
+  // A rival's moment is told in a quieter voice.
+  const loud = owner === null || owner === player;
+  const ink = { color: loud ? colors.onPrimary : strong };
+  const mark = textSize * duelLook.momentMark;
+  return (
+    <Pop
+      testID={`duel-${side}-moment`}
+      delay={duelMotion.momentDelayMs}
+      style={[styles.banner, { backgroundColor: loud ? strong : fill }]}
+    >
+      <Icon name={ICONS[first.kind]} tone={loud ? 'accent' : 'primary'} size={mark} />
+      <View style={styles.words}>
+        <Text
+          variant="action"
+          numberOfLines={second ? 1 : 2}
+          fixed={typeOf(Math.round(textSize * duelLook.momentText))}
+          style={ink}
+        >
+          {wordsFor(first, setup.names, player)}
+        </Text>
+        {second && (
+          <Text variant="strong" numberOfLines={1} fixed={typeOf(label)} style={ink}>
+            {wordsFor(second, setup.names, player)}
+          </Text>
+        )}
+      </View>
+    </Pop>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -space.hair,
+    right: -space.hair,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.answer,
+  },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { typeOf } from '../../../rules/duel/fit';
+import { currentRound, isFinalRound, rivalOf } from '../../../rules/duel/match';
+import { isRight, revealedRounds, scoresOf } from '../../../rules/duel/score';
+import * as text from '../../../text';
+import { colors, flex, radius, space, type Tone } from '../../../theme';
+import { playerColors } from '../../../theme/duel';
+import type { IconName } from '../../../theme/icons';
+import { Pop } from '../Pop';
+import type { Seat } from './seat';
+import { resultOf } from './words';
+
+interface BadgeProps {
+  label: string;
+  icon: IconName;
+  fill: Tone;
+  tone: Tone;
+  size: number;
+  testID?: string;
+}
+
+const Badge = ({ label, icon, fill, tone, size, testID }: BadgeProps): ReactNode => (
+  <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
+    <Icon name={icon} tone={tone} size={size} />
+    <Text testID={testID} variant="action" tone={tone} fixed={typeOf(size)}>
+      {label}
+    </Text>
+  </View>
+);
+
+function Status({ duel: { match, setup }, player, side, room }: Seat): ReactNode {
+  const round = currentRound(match);
+  const size = room.tier.label;
+  if (match.clock.is === 'counting') return null;
+  if (match.clock.is === 'paused')
+    return <Badge label={text.duel.paused} icon="pause" fill="accent" tone="primary" size={size} />;
+  if (match.phase !== 'question') {
+    const right = isRight(round, player);
+    return (
+      <Pop>
+        <Badge
+          testID={`duel-${side}-result`}
+          label={resultOf(round, player)}
+          icon={right ? 'checkmark' : 'close'}
+          fill={right ? 'right' : 'wrong'}
+          tone="onPrimary"
+          size={size}
+        />
+      </Pop>
+    );
+  }
+  if (round.answers[player] !== null)
+    return (
+      <Badge
+        testID={`duel-${side}-locked`}
+        label={text.duel.lockedIn}
+        icon="lock-closed"
+        fill="primary"
+        tone="onPrimary"
+        size={size}
+      />
+    );
+  if (round.answers[rivalOf(player)] !== null)
+    return (
+      <Text variant="detail" numberOfLines={1} fixed={typeOf(size - 1)}>
+        {text.duel.hasAnswered(setup.names[rivalOf(player)])}
+      </Text>
+    );
+  return (
+    isFinalRound(match) && (
+      <Badge label={text.duel.finalRound} icon="flag-outline" fill="accent" tone="primary" size={size} />
+    )
+  );
+}
+
+/** Whose half this is, their score, and how their round stands. */
+export function StatusRow(seat: Seat): ReactNode {
+  const { duel, player, side, room } = seat;
+  const score = scoresOf(revealedRounds(duel.match))[player];
+  const type = typeOf(room.tier.label + 1);
+  const { strong, car } = playerColors[player];
+  return (
+    <View style={[flex.row, flex.between, { height: room.tier.status }]}>
+      <View style={styles.player}>
+        <Text testID={`duel-${side}-name`} variant="action" numberOfLines={1} fixed={type} style={{ color: strong }}>
+          {duel.setup.names[player]}
+        </Text>
+        <Pop
+          key={score}
+          accessible
+          role="img"
+          aria-label={text.duel.points(score)}
+          style={[styles.pill, { backgroundColor: car }]}
+        >
+          <Text testID={`duel-${side}-score`} variant="action" tone="primary" fixed={type}>
+            {score}
+          </Text>
+        </Pop>
+      </View>
+      <Status {...seat} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.xs },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2 * space.hair,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair + 1,
+    borderRadius: radius.pill,
+  },
+});
