@@ -1,0 +1,120 @@
+import { seeded, shuffled } from '../src/rules/random';
+import type { App } from './support/app';
+import {
+  centreOf,
+  readHalf,
+  skip,
+  skipCountIn,
+  skipReveal,
+  spotsOf,
+  startStoppedDuel,
+  type Fingers,
+  type Point,
+} from './support/duel';
+import { expect, test } from './support/test';
+
+/** The choices that the reveal marks as made, top half first. */
+const selected = (app: App): Promise<string[]> =>
+  app.page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[aria-selected=true]')].map((choice) => choice.dataset.testid!),
+  );
+
+async function expectAnswers(app: App, top: number, bottom: number) {
+  await expect.poll(() => selected(app)).toEqual([`duel-top-choice-${top}`, `duel-bottom-choice-${bottom}`]);
+}
+
+type Way = (fingers: Fingers, first: Point, second: Point, background: Point) => Promise<void>;
+
+const WAYS: Record<string, Way> = {
+  'both at once': (fingers, first, second) => fingers.tap(first, second),
+  async 'one held while the other taps'(fingers, first, second) {
+    const [held] = await fingers.down(first);
+    await fingers.tap(second);
+    await fingers.up(held);
+  },
+  async 'overlapping, with a wobble'(fingers, first, second) {
+    const [early] = await fingers.down(first);
+    const [late] = await fingers.down(second);
+    await fingers.move(early, { x: first.x + 9, y: first.y - 4 });
+    await fingers.up(early);
+    await fingers.up(late);
+  },
+  async 'with a palm sliding on the background'(fingers, first, second, background) {
+    const [palm] = await fingers.down(background);
+    await fingers.move(palm, { x: background.x + 40, y: background.y + 20 });
+    await fingers.tap(first, second);
+    await fingers.up(palm);
+  },
+};
+
+// Two runs, so that two workers can share them.
+for (const seed of [1, 2]) {
+  test(`no answer is lost or misplaced in 100 two-finger rounds (seed ${seed})`, async ({ app }) => {
+    test.slow();
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    const random = seeded(seed);
+    const pick = <T>(items: T[]): T => shuffled(items, random)[0];
+    const fingers = await startStoppedDuel(app, () => app.choose('20'));
+    const background = await centreOf(app, 'duel-bottom-question');
+
+    for (let round = 0; round < 100; round++) {
+      if (round > 0 && round % 20 === 0) {
+        await app.tap('duel-rematch');
+        await skipCountIn(app);
+      }
+      const halves = await Promise.all(['top', 'bottom'].map((side) => spotsOf(app.page, `duel-${side}-choice-`)));
+      const [top, bottom] = halves.map((spots) => pick([...spots.keys()]));
+      const aimed = [halves[0][top], halves[1][bottom]].map(({ x, y }) => ({
+        x: x + (random() - 0.5) * 300,
+        y: y + (random() - 0.5) * 30,
+      }));
+      const [first, second] = shuffled(aimed, random);
+      await pick(Object.values(WAYS))(fingers, first, second, background);
+      await expectAnswers(app, top, bottom);
+      await skipReveal(app);
+    }
+  });
+}
+
+test('a finger may rest on a choice for most of the round', async ({ app }) => {
+  const fingers = await startStoppedDuel(app);
+  const [held] = await fingers.down(await centreOf(app, 'duel-top-choice-2'));
+  await fingers.tap(await centreOf(app, 'duel-bottom-choice-0'));
+  await skip(app, 15_000);
+  await fingers.up(held);
+  await expectAnswers(app, 2, 0);
+});
+
+test('a finger held through the reveal answers nothing, and blocks nothing', async ({ app }) => {
+  const fingers = await startStoppedDuel(app);
+  const [sinceQuestion] = await fingers.down(await centreOf(app, 'duel-top-choice-0'));
+  await skip(app, 20_000);
+  await expect(app.id('duel-top-result')).toHaveText('Time’s up');
+  const [sinceReveal] = await fingers.down(await centreOf(app, 'duel-bottom-choice-0'));
+  await skipReveal(app);
+  await fingers.up(sinceReveal);
+  await fingers.tap(await centreOf(app, 'duel-bottom-choice-1'));
+  await fingers.up(sinceQuestion);
+  await fingers.tap(await centreOf(app, 'duel-top-choice-2'));
+  await expectAnswers(app, 2, 1);
+});
+
+test('of two fingers in one half, the first to lift counts', async ({ app }) => {
+  const fingers = await startStoppedDuel(app);
+  const { points } = await readHalf(app, 'bottom');
+  const [upper, lower] = await fingers.down(points[0], points[2]);
+  await fingers.up(lower);
+  await fingers.up(upper);
+  await expect(app.id('duel-bottom-locked')).toBeVisible();
+  await expect(app.id('duel-top-locked')).toBeHidden();
+  await fingers.tap(await centreOf(app, 'duel-top-choice-1'));
+  await expectAnswers(app, 1, 2);
+});
+
+test('Pause and Resume work under a resting palm', async ({ app }) => {
+  const fingers = await startStoppedDuel(app);
+  await fingers.down(await centreOf(app, 'duel-top-name'));
+  await fingers.tap(await centreOf(app, 'duel-pause'));
+  await fingers.tap(await centreOf(app, 'duel-bottom-resume'));
+  await expect(app.id('duel-top-count')).toHaveText('3');
+});
