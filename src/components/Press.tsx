@@ -8,8 +8,9 @@ const DOUBLE_TAP_DISTANCE = 20;
 let last = { x: 0, y: 0, at: -Infinity };
 
 /** The second half of a double tap must not land on whatever the first one brought under the finger. */
-function isSecondTap({ timeStamp: at, nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): boolean {
-  // A key or a screen reader presses with no position.
+function isSecondTap({ timeStamp: at, nativeEvent }: GestureResponderEvent): boolean {
+  // A key or a screen reader presses with no position. In a browser, a key on a radio has no `nativeEvent` either.
+  const { pageX: x, pageY: y } = nativeEvent ?? { pageX: 0, pageY: 0 };
   if (!x && !y) return false;
   const second = at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_DISTANCE;
   if (!second) last = { x, y, at };
