@@ -3,7 +3,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { goHome, type ScreenProps } from '../../../navigation/routes';
 import { prepareCues } from '../../../stores/cues';
-import { DUEL_CUES, quitDuel, selectDuel } from '../../../stores/duel';
+import { DUEL_CUES, play, quitDuel, selectDuel } from '../../../stores/duel';
 import { Ended } from '../Ended';
 import { Table } from './Table';
 
@@ -22,9 +22,13 @@ export function DuelPlayScreen({ navigation }: ScreenProps<'DuelPlay'>): ReactNo
   if (!duel) return guard.leaving ? null : <Ended />;
   if (over) return null;
 
+  function stay(): void {
+    guard.stay();
+    dispatch(play({ type: 'resume' }));
+  }
   function quit(): void {
     guard.leave(() => goHome(navigation));
     dispatch(quitDuel());
   }
-  return <Table duel={duel} quitting={{ asking: guard.asking, ask: guard.ask, stay: guard.stay, quit }} />;
+  return <Table duel={duel} quitting={{ asking: guard.asking, ask: guard.ask, stay, quit }} />;
 }

@@ -6,7 +6,8 @@ import { Asking } from './Asking';
 import { CountIn } from './CountIn';
 import { Explaining } from './Explaining';
 import { facing } from './facing';
-import { Paused, type Quitting } from './Paused';
+import { Paused } from './Paused';
+import { QuitQuestion, type Quitting } from './QuitQuestion';
 import type { Seat } from './seat';
 import { StatusRow } from './StatusRow';
 
@@ -18,8 +19,9 @@ interface Props extends Seat {
 
 function Content({ layout, quitting, ...seat }: Props): ReactNode {
   const { clock, phase } = seat.duel.match;
+  if (quitting.asking) return <QuitQuestion {...seat} quitting={quitting} />;
   if (clock.is === 'counting') return <CountIn {...seat} goAt={clock.goAt} />;
-  if (clock.is === 'paused' || !layout) return <Paused {...seat} quitting={quitting} cramped={!layout} />;
+  if (clock.is === 'paused' || !layout) return <Paused {...seat} cramped={!layout} onQuit={quitting.ask} />;
   if (phase === 'explain') return <Explaining {...seat} layout={layout.explaining} />;
   return <Asking {...seat} layout={layout.asking} />;
 }

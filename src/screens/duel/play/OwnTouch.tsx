@@ -45,8 +45,9 @@ export function OwnTouch({ onTap, disabled = false, style, children }: Props): R
   );
 
   // A click made by a pointer has a count in `detail`, and the gesture has already dealt with it.
+  // A browser's key press comes with no `nativeEvent` at all.
   function onPress({ nativeEvent }: GestureResponderEvent): void {
-    if (!(nativeEvent as { detail?: number }).detail) onTap();
+    if (!(nativeEvent as { detail?: number } | undefined)?.detail) onTap();
   }
 
   return (

@@ -14,7 +14,7 @@ import { play, type Duel } from '../../../stores/duel';
 import { colors, flex } from '../../../theme';
 import { useRoom } from '../useRoom';
 import { Half } from './Half';
-import type { Quitting } from './Paused';
+import type { Quitting } from './QuitQuestion';
 import { Road } from './Road';
 import { useMatchClock } from './useMatchClock';
 import { announcementOf } from './words';
@@ -33,7 +33,7 @@ export function Table({ duel, quitting }: { duel: Duel; quitting: Quitting }): R
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useMatchClock(match);
 
-  const mustPause = quitting.asking || (!layout && match.clock.is === 'running');
+  const mustPause = quitting.asking ? match.clock.is !== 'paused' : !layout && match.clock.is === 'running';
   useEffect(() => {
     if (mustPause) pause();
   }, [mustPause, pause]);
