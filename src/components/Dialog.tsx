@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 360,
     maxHeight: '100%',
+    overflow: 'hidden',
     borderRadius: radius.action,
     backgroundColor: colors.surface,
   },

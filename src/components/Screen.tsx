@@ -18,9 +18,9 @@ interface TitleBarProps {
 export function TitleBar({ title, action }: TitleBarProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <View style={flex.row}>
+    <View style={[flex.row, !!action && styles.wraps]}>
       <IconButton icon="chevron-back" label={text.common.back} onPress={() => goBack(navigation)} />
-      <Text role="heading" variant="subtitle" style={flex.grow}>
+      <Text role="heading" variant="subtitle" style={flex.stretch}>
         {title}
       </Text>
       {action}
@@ -87,6 +87,7 @@ export const screenStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
   page: { flex: 1, backgroundColor: colors.page },
   header: { paddingTop: space.sm, paddingBottom: space.hair, gap: space.sm },
   footer: { paddingTop: space.xs, paddingBottom: space.md - 2, gap: space.sm },

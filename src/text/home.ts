@@ -27,7 +27,7 @@ export const home = {
   duel: 'Passenger Seat',
   duelDetail: 'Teen against parent, on one phone',
   live: 'Clutch or Crash',
-  liveDetail: 'Live knockout for up to 10',
+  liveDetail: 'Live knockout game for up to 10',
   rejoin: 'Rejoin your live game',
   rejoinDetail: (code: string) => `Room ${code}`,
   join: 'Have a code? Join a game, free',

@@ -28,7 +28,7 @@ export const question = {
 export const quiz = {
   quit: 'Quit',
   score: (right: number, pct: number) => `${right} right · ${pct}%`,
-  noScore: '0 right',
+  shortScore: (right: number) => `${right} right`,
   streak: (n: number) => `${n} in a row`,
   next: 'Next',
   seeResults: 'See results',

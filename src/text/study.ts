@@ -19,7 +19,7 @@ export const study = {
   savedEmptyBody: 'Tap the bookmark on any question to keep it here.',
   practiceSaved: (n: number) => `Practice ${n} saved`,
   searchLabel: 'Search questions and explanations',
-  searchHint: 'Try “school bus” or “yellow curb”',
+  searchHint: 'Try “school bus”',
   searchStartTitle: 'What do you want to look up?',
   found: (n: number) => `${count(n, 'question')} found`,
   noneTitle: 'Nothing found',
@@ -40,7 +40,7 @@ export const signs = {
   kinds,
   kind: 'Kind of sign',
   searchLabel: 'Search signs',
-  searchHint: 'Try “merge” or “yellow arrow”',
+  searchHint: 'Try “merge”',
   quiz: (n: number) => `Quiz me: ${count(n, 'question')}`,
   noQuiz: 'No questions on these signs',
 };

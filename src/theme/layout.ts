@@ -13,3 +13,6 @@ export const size = {
 
 /** Above this text scale, rows of two become columns. */
 export const LARGE_TEXT = 1.3;
+
+/** Under this height a question tightens, so that all its choices stay in view. */
+export const SHORT_SCREEN = 700;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { flex } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useShortScreen } from '../../hooks/useShortScreen';
+import { flex, size, space } from '../../theme';
 import { ChoiceButton, choiceLook } from './ChoiceButton';
 
 interface Props {
@@ -12,19 +13,25 @@ interface Props {
   onChoose: (index: number) => void;
 }
 
-export const ChoiceList = ({ choices, chosen, correctIndex, locked, onChoose }: Props): ReactNode => (
-  <View style={flex.list}>
-    {choices.map((choice, index) => (
-      <ChoiceButton
-        key={index}
-        testID={`choice-${index}`}
-        label={choice}
-        look={choiceLook(index, chosen, correctIndex)}
-        aria-pressed={index === chosen}
-        accessibilityState={{ selected: index === chosen }}
-        disabled={locked}
-        onPress={() => onChoose(index)}
-      />
-    ))}
-  </View>
-);
+export function ChoiceList({ choices, chosen, correctIndex, locked, onChoose }: Props): ReactNode {
+  const short = useShortScreen();
+  return (
+    <View style={short ? flex.tight : flex.list}>
+      {choices.map((choice, index) => (
+        <ChoiceButton
+          key={index}
+          testID={`choice-${index}`}
+          label={choice}
+          look={choiceLook(index, chosen, correctIndex)}
+          aria-pressed={index === chosen}
+          accessibilityState={{ selected: index === chosen }}
+          disabled={locked}
+          style={short && styles.short}
+          onPress={() => onChoose(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ short: { minHeight: size.target, paddingVertical: space.hair } });

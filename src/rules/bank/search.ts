@@ -19,7 +19,8 @@ export function createSearch<T>(items: readonly T[], textOf: (item: T) => string
     // "signs" and "buses" should find "sign" and "bus" too.
     const starts = phrase.split(' ').map((word) => ` ${word.length > 3 ? word.replace(/e?s$/, '') : word}`);
     const found = index.filter(({ text }) => starts.every((start) => text.includes(start)));
-    const exact = ({ text }: { text: string }): number => Number(text.includes(` ${phrase}`));
-    return found.sort((a, b) => exact(b) - exact(a)).map(({ item }) => item);
+    // The whole phrase ranks first, and the earlier the better: a name or a question comes before an explanation.
+    const rank = ({ text }: { text: string }): number => text.indexOf(` ${phrase}`) + 1 || Number.MAX_SAFE_INTEGER;
+    return found.sort((a, b) => rank(a) - rank(b)).map(({ item }) => item);
   };
 }

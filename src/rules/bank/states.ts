@@ -41,11 +41,11 @@ export const STATES: Record<StateCode, State> = {
   TX: {
     code: 'TX', name: 'Texas', passMarkPct: 70, passMarkOfficial: true, lengthOfficial: false, free: false,
     mock: { mix: { signs: 7, rightOfWay: 4, sharedRoad: 3, speed: 3, alcohol: 3, freeway: 2, weatherNight: 2, distraction: 1, other: 5 } },
-    handbook: 'Texas Driver Handbook, DL-7', checkedOn: '2027-01-06',
+    handbook: 'Texas Driver Handbook, DL-7, January 2026', checkedOn: '2027-01-06',
   },
   FL: {
     code: 'FL', name: 'Florida', passMarkPct: 80, passMarkOfficial: true, lengthOfficial: true, free: false,
     mock: { mix: { signs: 10, rightOfWay: 7, sharedRoad: 6, speed: 4, alcohol: 4, freeway: 3, weatherNight: 4, distraction: 2, other: 10 } },
-    handbook: 'Official Florida Driver License Handbook, 2023', checkedOn: '2027-01-06',
+    handbook: 'Official Florida Driver License Handbook, August 2023', checkedOn: '2027-01-06',
   },
 };

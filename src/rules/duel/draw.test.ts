@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BANKS } from '../../../content';
 import { createBank, factKeyOf, subjectOf } from '../bank/bank';
 import type { Question } from '../bank/schema';

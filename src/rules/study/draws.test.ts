@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { factKeyOf, questionsOn, subjectOf } from '../bank/bank';
 import { STATE_CODES } from '../bank/states';
 import { SUBJECTS, TOPICS } from '../bank/topics';

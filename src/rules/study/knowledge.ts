@@ -18,16 +18,17 @@ export interface Knowledge {
 const rate = (outcomes: readonly string[], prior: number, weight: number): number =>
   (sum(outcomes, Number) + prior * weight) / (outcomes.length + weight);
 
-/** The outcomes that came straight after a run such as "0" or "11". */
-const following = (cards: readonly Card[], run: string): string[] =>
-  cards.flatMap(({ outcomes }) => [...outcomes].filter((_, index) => outcomes.endsWith(run, index)));
+/** The outcomes that came straight after a miss, or a right answer. */
+const following = (cards: readonly Card[], before: '0' | '1'): string[] =>
+  cards.flatMap(({ outcomes }) => [...outcomes].filter((_, index) => outcomes[index - 1] === before));
 
 export function knowledgeOf(bank: Bank, { cards, now }: Learner): Knowledge {
   const seen = bank.facts.filter((fact) => cards[fact.key]);
   const seenCards = seen.map((fact) => cards[fact.key]!);
   const firstSights = (facts: Fact[]): string[] => facts.map((fact) => cards[fact.key]!.outcomes[0]!);
 
-  const sure = clamp(rate(following(seenCards, '11'), 0.96, 60), 0.6, 0.99);
+  // How often a known fact is answered right: a little above the rate after a right answer, as some of those were luck.
+  const sure = clamp(rate(following(seenCards, '1'), 0.93, 25) + 0.03, 0.6, 0.99);
   const toKnown = (rightRate: number): number => clamp((rightRate - GUESS) / (sure - GUESS), 0.02, 0.99);
   const learnRate = toKnown(rate(following(seenCards, '0'), 0.6, 12));
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { factKeyOf } from '../bank/bank';
 import { banks, MINUTE, START, Student } from '../testing/study';
 import { DAY_MS, dayOf, daysUntil } from './days';

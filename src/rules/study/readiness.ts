@@ -11,7 +11,7 @@ const EVIDENCE = 30;
 const EVIDENCE_FROM_ONE_TOPIC = 8;
 /** "Ready" also needs this many facts met in every topic. */
 const READY_PER_TOPIC = 5;
-const READY_CHANCE = 0.93;
+const READY_CHANCE = 0.9;
 
 export type Readiness =
   | { stage: 'unknown'; answersNeeded: number }

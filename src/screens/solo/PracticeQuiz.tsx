@@ -5,6 +5,7 @@ import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useAnswerKeys } from '../../hooks/useAnswerKeys';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useLargeText } from '../../hooks/useTextScale';
 import { scoreOf, streakOf } from '../../rules/solo/results';
 import * as text from '../../text';
 import { Feedback, spokenFeedback } from './Feedback';
@@ -16,6 +17,7 @@ export function PracticeQuiz(props: QuizProps): ReactNode {
   const { session, onQuit, onFinish } = props;
   const { question, chosen, isLast, choose, goTo, scrollRef } = useCurrentQuestion(props);
   const animated = !useReducedMotion();
+  const large = useLargeText();
   const answered = chosen !== null;
   const right = chosen === question.correctIndex;
   const score = scoreOf(session);
@@ -31,7 +33,7 @@ export function PracticeQuiz(props: QuizProps): ReactNode {
             testID="score"
             icon="checkmark-circle"
             iconTone="right"
-            label={score.outOf ? text.quiz.score(score.right, score.pct) : text.quiz.noScore}
+            label={score.outOf && !large ? text.quiz.score(score.right, score.pct) : text.quiz.shortScore(score.right)}
           />
         </QuizHeader>
       }

@@ -1,5 +1,5 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { STATE_CODES } from '../../rules/bank/states';
 import { answer, answeredCount, moveTo, shownQuestion } from '../../rules/solo/session';
 import { NO_PROGRESS } from '../../rules/study/progress';
