@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { GestureResponderEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { Springy } from './motion';
+import type { GestureResponderEvent } from 'react-native';
+import { Springy, type SpringyProps } from './motion';
 
 const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_DISTANCE = 20;
@@ -17,8 +17,7 @@ function isSecondTap({ timeStamp: at, nativeEvent }: GestureResponderEvent): boo
   return second;
 }
 
-export interface PressProps extends Omit<PressableProps, 'style' | 'children'> {
-  style?: StyleProp<ViewStyle>;
+export interface PressProps extends Omit<SpringyProps, 'children'> {
   children?: ReactNode;
   /** For a control, such as a switch, on which two quick taps mean two things. */
   repeatable?: boolean;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { motion } from '../theme/motion';
 import type { FadeUpProps, ShakeProps, SpringyProps } from './motion';
+import { pressOnLift } from './pressOnLift';
 
 // In a browser, Animated renders every frame on the thread that handles taps, and CSS does not.
 // public/index.html turns these off for reduced motion.
@@ -22,8 +23,12 @@ const styles = StyleSheet.create({
   shake: { animationKeyframes: [Object.fromEntries(shakeFrames)], animationDuration: `${motion.shakeMs}ms` },
 } as unknown as Record<'springy' | 'pressed' | 'fadeUp' | 'shake', ViewStyle>);
 
-export const Springy = ({ style, ...rest }: SpringyProps): ReactNode => (
-  <Pressable style={({ pressed }) => [styles.springy, style, pressed && styles.pressed]} {...rest} />
+export const Springy = ({ style, onLift, ...rest }: SpringyProps): ReactNode => (
+  <Pressable
+    style={({ pressed }) => [styles.springy, style, pressed && styles.pressed]}
+    {...(onLift && !rest.disabled && rest.onPress && pressOnLift(rest.onPress))}
+    {...rest}
+  />
 );
 
 export const FadeUp = ({ order = 0, style, ...rest }: FadeUpProps): ReactNode => (

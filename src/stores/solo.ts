@@ -7,13 +7,14 @@ import { loadedBank } from '../services/banks';
 import { vault } from '../services/storage';
 import { slotShelf } from '../services/storage/shelves';
 import { uuid } from '../services/uuid';
+import type { Cue } from '../theme/cues';
 import { playCue } from './cues';
 import { saveProgress, selectLearner, selectProgress } from './progress';
 import { saveSession, selectActive, sessionKey, type Place } from './sessions';
 import type { Thunk } from './store';
 import { selectIsLocked } from './unlock';
 
-export const STREAK_STEP = 5;
+const STREAK_STEP = 5;
 
 // A state's sessions enter the store only after its bank has loaded.
 const bankOf = (session: SoloSession) => loadedBank(session.stateCode)!;
@@ -57,14 +58,19 @@ export const finishSession =
 export const goToQuestion = (place: Place, position: number): Thunk<unknown> =>
   update(place, (session) => moveTo(session, position));
 
+function cueFor(session: SoloSession): Cue {
+  if (session.kind === 'mock') return 'tap';
+  const streak = streakOf(session);
+  return streak === 0 ? 'wrong' : streak % STREAK_STEP === 0 ? 'streak' : 'right';
+}
+
 export const answerQuestion =
   (place: Place, tap: Tap): Thunk =>
   (dispatch) => {
     const session = dispatch(update(place, (active) => answer(active, bankOf(active), tap)));
     if (!session) return;
-    if (session.kind === 'mock') return dispatch(playCue('tap'));
-    const streak = streakOf(session);
-    dispatch(playCue(streak === 0 ? 'wrong' : streak % STREAK_STEP === 0 ? 'streak' : 'right'));
+    // Starting a sound costs a few milliseconds, which the frame that shows the answer should not wait for.
+    setTimeout(() => dispatch(playCue(cueFor(session))));
   };
 
 /** Quits whatever holds the slot and starts afresh. The state must be open. False if there is nothing to ask. */

@@ -26,6 +26,7 @@ export function ChoiceList({ choices, chosen, correctIndex, locked, onChoose }: 
           aria-pressed={index === chosen}
           accessibilityState={{ selected: index === chosen }}
           disabled={locked}
+          onLift
           style={short && styles.short}
           onPress={() => onChoose(index)}
         />

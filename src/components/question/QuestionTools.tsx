@@ -25,6 +25,9 @@ export function SaveButton({ question: { stateCode, id } }: { question: Question
   );
 }
 
+export const spokenAnswer = ({ choices, correctIndex, explanation }: Question): string =>
+  `${text.question.answerIs(choices[correctIndex]!)} ${explanation}`;
+
 /** Reads `words` on a tap, and falls silent when they change or leave the screen. */
 export function ReadButton({ words }: { words: string }): ReactNode {
   const [reading, setReading] = useState(false);

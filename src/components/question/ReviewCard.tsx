@@ -9,7 +9,7 @@ import { Press } from '../Press';
 import { Text } from '../Text';
 import { Explanation } from './Explanation';
 import { Picture } from './Picture';
-import { FlagButton, ReadButton, SaveButton } from './QuestionTools';
+import { FlagButton, ReadButton, SaveButton, spokenAnswer } from './QuestionTools';
 
 export const AnswerLine = ({ right, label }: { right: boolean; label: string }): ReactNode => (
   <View style={styles.line}>
@@ -52,7 +52,7 @@ export const ReviewCard = memo(function ReviewCard({ question, chosenIndex, star
         <View style={[flex.tight, styles.more]}>
           <Explanation question={question} />
           <View style={styles.tools}>
-            <ReadButton words={`${question.text} ${text.question.answerIs(key)} ${question.explanation}`} />
+            <ReadButton words={`${question.text} ${spokenAnswer(question)}`} />
             <SaveButton question={question} />
             <FlagButton question={question} />
           </View>

@@ -1,58 +1,71 @@
-import type { ReactNode } from 'react';
+import { Activity, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Announcer } from '../../components/Announcer';
 import { Pill } from '../../components/Pill';
 import { Explanation } from '../../components/question/Explanation';
-import { FlagButton, ReadButton } from '../../components/question/QuestionTools';
+import { FlagButton, ReadButton, spokenAnswer } from '../../components/question/QuestionTools';
 import { Text } from '../../components/Text';
 import type { Question } from '../../rules/bank/schema';
+import { streakOf } from '../../rules/solo/results';
+import type { SoloSession } from '../../rules/solo/session';
 import * as text from '../../text';
-import { flex, space, surfaces } from '../../theme';
+import { flex, size, space, surfaces } from '../../theme';
+import { useAnswer, useLatest } from './useAnswer';
 
 const SHORTEST_STREAK = 2;
 
-export function spokenFeedback({ choices, correctIndex, explanation }: Question, right: boolean): string {
-  const verdict = right
-    ? `${text.question.right}.`
-    : `${text.question.notQuite}. ${text.question.answerIs(choices[correctIndex]!)}`;
-  return `${verdict} ${explanation}`;
-}
+/** The part that is the same whatever was answered. */
+const Reason = memo(function Reason({ question }: { question: Question }): ReactNode {
+  return (
+    <>
+      <Explanation question={question} />
+      <View style={styles.tools}>
+        <ReadButton words={spokenAnswer(question)} />
+        <FlagButton question={question} />
+      </View>
+    </>
+  );
+});
 
 interface Props {
+  session: SoloSession;
   question: Question;
-  right: boolean;
-  streak: number;
   /** Gives the card's top. A scroll to there stops at the end of the page, or keeps a tall card's start in view. */
-  onLayout: (top: number) => void;
+  onShown: (top: number) => void;
 }
 
-export const Feedback = ({ question, right, streak, onLayout }: Props): ReactNode => (
-  <View
-    testID="explanation"
-    onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout.y - space.sm)}
-    style={[surfaces.inset, flex.tight]}
-  >
-    <View style={styles.top}>
-      <View style={[flex.wrap, flex.grow]}>
-        <Text variant="action" tone={right ? 'right' : 'wrong'}>
-          {right ? text.question.right : text.question.notQuite}
-        </Text>
-        {streak >= SHORTEST_STREAK && (
-          <Pill icon="flame" label={text.quiz.streak(streak)} tone="onAccentFill" fill="accentFill" />
-        )}
-      </View>
-      <ReadButton words={spokenFeedback(question, right)} />
-      <FlagButton question={question} />
-    </View>
-    <Explanation question={question} />
-  </View>
-);
+/** Rendered out of sight while the learner reads the question, so that a tap has only to show it. */
+export function Feedback({ session, question, onShown }: Props): ReactNode {
+  const chosen = useAnswer(session);
+  const streak = useLatest(session, streakOf);
+  const answered = chosen !== null;
+  const right = chosen === question.correctIndex;
+  const verdict = right ? text.question.right : text.question.notQuite;
+  return (
+    <>
+      <Activity key={question.id} mode={answered ? 'visible' : 'hidden'}>
+        <View
+          testID={answered ? 'explanation' : undefined}
+          onLayout={({ nativeEvent }) => answered && onShown(nativeEvent.layout.y - space.sm)}
+          style={[surfaces.inset, flex.tight]}
+        >
+          <View style={[flex.wrap, styles.verdict]}>
+            <Text variant="action" tone={right ? 'right' : 'wrong'}>
+              {answered && verdict}
+            </Text>
+            {streak >= SHORTEST_STREAK && (
+              <Pill icon="flame" label={text.quiz.streak(streak)} tone="onAccentFill" fill="accentFill" />
+            )}
+          </View>
+          <Reason question={question} />
+        </View>
+      </Activity>
+      <Announcer message={answered ? `${verdict}. ${right ? question.explanation : spokenAnswer(question)}` : ''} />
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
-  top: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -space.sm,
-    marginBottom: -space.xs,
-    marginRight: -space.sm,
-  },
+  verdict: { minHeight: space.xl, marginTop: -space.hair * 2, marginRight: 2 * size.target - space.sm },
+  tools: { position: 'absolute', top: space.hair * 2, right: space.xs, flexDirection: 'row' },
 });

@@ -15,7 +15,7 @@ import { useCurrentQuestion, type QuizProps } from './useCurrentQuestion';
 export function MockQuiz(props: QuizProps): ReactNode {
   const { session, onQuit, onFinish } = props;
   const { position, items } = session;
-  const { question, chosen, isLast, choose, goTo, scrollRef } = useCurrentQuestion(props);
+  const { question, isLast, choose, goTo, scrollRef } = useCurrentQuestion(props);
   const [showing, setShowing] = useState<'overview' | 'blanks' | null>(null);
   const blanks = items.length - answeredCount(session);
   const finish = blanks ? () => setShowing('blanks') : onFinish;
@@ -40,14 +40,14 @@ export function MockQuiz(props: QuizProps): ReactNode {
           />
           <Button
             testID={isLast ? 'mock-finish' : 'next'}
-            label={isLast ? text.quiz.finish : chosen === null ? text.quiz.skip : text.quiz.next}
+            label={isLast ? text.quiz.finish : items[position]!.answer ? text.quiz.next : text.quiz.skip}
             onPress={next}
             style={flex.grow}
           />
         </View>
       }
     >
-      <QuestionBody question={question} chosen={chosen} revealed={false} onChoose={choose} />
+      <QuestionBody session={session} question={question} onChoose={choose} />
       {showing === 'overview' && (
         <MockOverview
           session={session}

@@ -4,7 +4,9 @@ import { QuestionCard } from '../../components/question/QuestionCard';
 import { ReadButton, SaveButton } from '../../components/question/QuestionTools';
 import { subjectOf } from '../../rules/bank/bank';
 import type { Question } from '../../rules/bank/schema';
+import type { SoloSession } from '../../rules/solo/session';
 import * as text from '../../text';
+import { useAnswer } from './useAnswer';
 
 const Asked = memo(function Asked({ question }: { question: Question }): ReactNode {
   const spoken = [question.text, ...question.choices.map((choice, index) => `${index + 1}: ${choice}.`)].join(' ');
@@ -24,22 +26,25 @@ const Asked = memo(function Asked({ question }: { question: Question }): ReactNo
 });
 
 interface Props {
+  session: SoloSession;
   question: Question;
-  chosen: number | null;
-  revealed: boolean;
   onChoose: (index: number) => void;
 }
 
-export const QuestionBody = ({ question, chosen, revealed, onChoose }: Props): ReactNode => (
-  <>
-    <Asked question={question} />
-    <ChoiceList
-      key={question.id}
-      choices={question.choices}
-      chosen={chosen}
-      correctIndex={revealed ? question.correctIndex : null}
-      locked={revealed}
-      onChoose={onChoose}
-    />
-  </>
-);
+export function QuestionBody({ session, question, onChoose }: Props): ReactNode {
+  const chosen = useAnswer(session);
+  const revealed = chosen !== null && session.kind !== 'mock';
+  return (
+    <>
+      <Asked question={question} />
+      <ChoiceList
+        key={question.id}
+        choices={question.choices}
+        chosen={chosen}
+        correctIndex={revealed ? question.correctIndex : null}
+        locked={revealed}
+        onChoose={onChoose}
+      />
+    </>
+  );
+}

@@ -8,6 +8,7 @@ import { WithBank } from '../../components/WithBank';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { goHome, type ScreenProps } from '../../navigation/routes';
+import type { SoloSession } from '../../rules/solo/session';
 import { prepareCues } from '../../stores/cues';
 import { selectSession, sessionKey } from '../../stores/sessions';
 import { catchUpProgress, finishSession, quitSession } from '../../stores/solo';
@@ -26,10 +27,19 @@ function Ended(): ReactNode {
   );
 }
 
+/** In practice, only the parts that show an answer render when one is given. They read it with `useAnswer`. */
+const onlyAnswered = (before: SoloSession | null, after: SoloSession | null): boolean =>
+  before === after ||
+  (!!before &&
+    before.kind !== 'mock' &&
+    before.id === after?.id &&
+    before.position === after.position &&
+    before.status === after.status);
+
 /** Runs the active session of a slot, and owns the ways out of it. */
 export function QuizScreen({ navigation, route: { params: place } }: ScreenProps<'Quiz'>): ReactNode {
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => selectSession(state, place));
+  const session = useAppSelector((state) => selectSession(state, place), onlyAnswered);
   const active = session?.status === 'active';
   const guard = useLeaveGuard(active);
 

@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { Bank } from '../../rules/bank/bank';
 import type { Question } from '../../rules/bank/schema';
-import { shownChoice, shownQuestion, type SoloSession } from '../../rules/solo/session';
+import { shownQuestion, type SoloSession } from '../../rules/solo/session';
 import { placeOf } from '../../stores/sessions';
 import { answerQuestion, goToQuestion } from '../../stores/solo';
 
@@ -17,7 +17,7 @@ export interface QuizProps {
 interface CurrentQuestion {
   /** With its choices in this session's order. */
   question: Question;
-  chosen: number | null;
+
   isLast: boolean;
   choose: (shownIndex: number) => void;
   goTo: (position: number) => void;
@@ -27,8 +27,7 @@ interface CurrentQuestion {
 export function useCurrentQuestion({ bank, session }: QuizProps): CurrentQuestion {
   const dispatch = useAppDispatch();
   const { position, items } = session;
-  const item = items[position]!;
-  const { questionId, order } = item;
+  const { questionId, order } = items[position]!;
   const question = useMemo(() => shownQuestion({ questionId, order }, bank), [questionId, order, bank]);
   const scrollRef = useRef<ScrollView>(null);
   const thinkingSince = useRef(0);
@@ -46,7 +45,7 @@ export function useCurrentQuestion({ bank, session }: QuizProps): CurrentQuestio
 
   return {
     question,
-    chosen: shownChoice(item),
+
     isLast: position === items.length - 1,
     choose,
     goTo: (target) => void dispatch(goToQuestion(placeOf(session), target)),
