@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Empty } from '../../components/Empty';
-import { Screen } from '../../components/Screen';
+import { Ended } from '../../components/Ended';
 import { WithBank } from '../../components/WithBank';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -15,17 +12,6 @@ import { catchUpProgress, finishSession, quitSession } from '../../stores/solo';
 import * as text from '../../text';
 import { MockQuiz } from './MockQuiz';
 import { PracticeQuiz } from './PracticeQuiz';
-
-function Ended(): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <Screen>
-      <Empty decor="flag" title={text.quiz.goneTitle} body={text.quiz.goneBody}>
-        <Button label={text.common.home} onPress={() => goHome(navigation)} />
-      </Empty>
-    </Screen>
-  );
-}
 
 /** In practice, only the parts that show an answer render when one is given. They read it with `useAnswer`. */
 const onlyAnswered = (before: SoloSession | null, after: SoloSession | null): boolean =>
@@ -46,7 +32,8 @@ export function QuizScreen({ navigation, route: { params: place } }: ScreenProps
   useEffect(() => dispatch(prepareCues(place.slot === 'mock' ? ['tap'] : ['right', 'wrong'])), [dispatch, place.slot]);
 
   // Another tab can end the session too.
-  if (!session || !active) return guard.leaving ? null : <Ended />;
+  if (!session || !active)
+    return guard.leaving ? null : <Ended title={text.quiz.goneTitle} body={text.quiz.goneBody} />;
 
   const showResults = (): void => navigation.replace('Results', { session: sessionKey(session) });
   function finish(): void {

@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
+import { Ended } from '../../../components/Ended';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { goHome, type ScreenProps } from '../../../navigation/routes';
 import { prepareCues } from '../../../stores/cues';
 import { DUEL_CUES, play, quitDuel, selectDuel } from '../../../stores/duel';
-import { Ended } from '../Ended';
+import * as text from '../../../text';
 import { Table } from './Table';
 
 /** Runs the match, and owns the ways out of it. */
@@ -19,7 +20,7 @@ export function DuelPlayScreen({ navigation }: ScreenProps<'DuelPlay'>): ReactNo
     if (over) navigation.replace('DuelResults');
   }, [over, navigation]);
 
-  if (!duel) return guard.leaving ? null : <Ended />;
+  if (!duel) return guard.leaving ? null : <Ended title={text.duel.goneTitle} />;
   if (over) return null;
 
   function stay(): void {

@@ -1,6 +1,7 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
+import { Ended } from '../../../components/Ended';
 import { Pair } from '../../../components/Pair';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -14,7 +15,6 @@ import { retryOf } from '../../../rules/study/request';
 import { selectDuel, startRematch, type Duel } from '../../../stores/duel';
 import * as text from '../../../text';
 import { flex } from '../../../theme';
-import { Ended } from '../Ended';
 import { useRoom } from '../useRoom';
 import { Misses } from './Misses';
 import { Podium } from './Podium';
@@ -73,5 +73,5 @@ export function DuelResultsScreen(): ReactNode {
   const store = useAppStore();
   // Read once, so that the page holds still while a rematch takes its place.
   const [duel] = useState(() => selectDuel(store.getState()));
-  return duel?.match.phase === 'over' ? <Results duel={duel} /> : <Ended />;
+  return duel?.match.phase === 'over' ? <Results duel={duel} /> : <Ended title={text.duel.goneTitle} />;
 }
