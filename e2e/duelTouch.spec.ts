@@ -2,6 +2,7 @@ import { seeded, shuffled } from '../src/rules/random';
 import type { App } from './support/app';
 import {
   centreOf,
+  playRounds,
   readHalf,
   skip,
   skipCountIn,
@@ -117,4 +118,21 @@ test('Pause and Resume work under a resting palm', async ({ app }) => {
   await fingers.tap(await centreOf(app, 'duel-pause'));
   await fingers.tap(await centreOf(app, 'duel-bottom-resume'));
   await expect(app.id('duel-top-count')).toHaveText('3');
+});
+
+test('a long explanation in Pause scrolls under a finger, on the turned half too', async ({ app }) => {
+  const fingers = await startStoppedDuel(app);
+  await playRounds(app, fingers, { top: '1', bottom: '1' });
+  await app.tap('duel-pause');
+  await app.page.addStyleTag({ content: 'html { font-size: 32px }' });
+  for (const [side, towardsRoad] of [
+    ['top', 1],
+    ['bottom', -1],
+  ] as const) {
+    const { x, y } = await centreOf(app, `duel-${side}-paused`);
+    const [finger] = await fingers.down({ x, y });
+    for (const distance of [20, 50, 80]) await fingers.move(finger, { x, y: y + towardsRoad * distance });
+    await fingers.up(finger);
+    await expect.poll(() => app.id(`duel-${side}-paused`).evaluate((page) => page.scrollTop)).toBeGreaterThan(20);
+  }
 });

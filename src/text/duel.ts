@@ -64,5 +64,5 @@ export const duelResults = {
   practice: (name: string) => `Practice ${name}’s misses`,
   practiceDetail: (n: number) => `${count(n, 'question')}, solo`,
   rematch: 'Rematch',
-  swap: 'Swap and play',
+  swap: 'Swap sides',
 };

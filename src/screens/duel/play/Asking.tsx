@@ -1,18 +1,44 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type Role } from 'react-native';
 import { choiceLook } from '../../../components/question/ChoiceButton';
 import { Picture } from '../../../components/question/Picture';
 import { Text } from '../../../components/Text';
+import type { Question } from '../../../rules/bank/schema';
 import type { QuestionLayout } from '../../../rules/duel/fit';
 import { currentRound } from '../../../rules/duel/match';
 import * as text from '../../../text';
 import { flex } from '../../../theme';
 import { half } from '../../../theme/duel';
 import { Choice } from './Choice';
+import type { Side } from './facing';
 import { MomentBanner } from './MomentBanner';
 import type { Seat } from './seat';
 
 const LIST_ROLE = Platform.OS === 'web' ? ('listbox' as Role) : undefined;
+
+interface PromptProps {
+  question: Question;
+  layout: QuestionLayout;
+  side: Side;
+}
+
+const Prompt = memo(function Prompt({ question, layout, side }: PromptProps): ReactNode {
+  return (
+    <>
+      {question.imageKey && <Picture imageKey={question.imageKey} size={layout.picture} />}
+      <Text
+        testID={`duel-${side}-question`}
+        role="heading"
+        variant="question"
+        textBreakStrategy="simple"
+        fixed={layout.question}
+        style={flex.grow}
+      >
+        {question.text}
+      </Text>
+    </>
+  );
+});
 
 /** The question and this player's choices, from the first sight of them to the end of the reveal. */
 export function Asking({ layout, ...seat }: Seat & { layout: QuestionLayout }): ReactNode {
@@ -24,17 +50,7 @@ export function Asking({ layout, ...seat }: Seat & { layout: QuestionLayout }): 
   return (
     <>
       <View style={styles.question}>
-        {question.imageKey && <Picture imageKey={question.imageKey} size={layout.picture} />}
-        <Text
-          testID={`duel-${side}-question`}
-          role="heading"
-          variant="question"
-          textBreakStrategy="simple"
-          fixed={layout.question}
-          style={flex.grow}
-        >
-          {question.text}
-        </Text>
+        <Prompt question={question} layout={layout} side={side} />
         {revealed && <MomentBanner {...seat} />}
       </View>
       <View role={LIST_ROLE} aria-label={text.duel.choices(duel.setup.names[player])} style={styles.choices}>

@@ -18,7 +18,7 @@ const ICONS: Record<Moment['kind'], IconName> = {
   final: 'flag-outline',
 };
 
-const NEUTRAL = { strong: colors.primary, fill: colors.tint };
+const NEUTRAL = { car: colors.accent, fill: colors.accentFill };
 
 /** Cheers a reveal. It lies over the question, which has been read by now, and never over the choices. */
 export function MomentBanner({ duel: { match, setup }, player, side, room }: Seat): ReactNode {
@@ -27,29 +27,24 @@ export function MomentBanner({ duel: { match, setup }, player, side, room }: Sea
   if (!first) return null;
   const { text: textSize, label } = room.tier;
   const owner = 'player' in first ? first.player : null;
-  const { strong, fill } = owner === null ? NEUTRAL : playerColors[owner];
+  const { car, fill } = owner === null ? NEUTRAL : playerColors[owner];
   // A rival's moment is told in a quieter voice.
   const loud = owner === null || owner === player;
-  const ink = { color: loud ? colors.onPrimary : strong };
+  const title = typeOf(loud ? Math.round(textSize * duelLook.momentText) : label);
   const mark = textSize * duelLook.momentMark;
   return (
     <Pop
       testID={`duel-${side}-moment`}
       delay={duelMotion.momentDelayMs}
-      style={[styles.banner, { backgroundColor: loud ? strong : fill }]}
+      style={[styles.banner, { backgroundColor: loud ? car : fill }]}
     >
-      <Icon name={ICONS[first.kind]} tone={loud ? 'accent' : 'primary'} size={mark} />
+      <Icon name={ICONS[first.kind]} size={mark} />
       <View style={styles.words}>
-        <Text
-          variant="action"
-          numberOfLines={second ? 1 : 2}
-          fixed={typeOf(Math.round(textSize * duelLook.momentText))}
-          style={ink}
-        >
+        <Text variant="action" numberOfLines={loud && second ? 1 : 2} fixed={title} tone="primary">
           {wordsFor(first, setup.names, player)}
         </Text>
         {second && (
-          <Text variant="strong" numberOfLines={1} fixed={typeOf(label)} style={ink}>
+          <Text variant="strong" numberOfLines={1} fixed={typeOf(label)} tone="primary">
             {wordsFor(second, setup.names, player)}
           </Text>
         )}

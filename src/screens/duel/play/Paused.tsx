@@ -62,7 +62,7 @@ export function Paused({ duel, side, room: { tier }, cramped, onQuit }: Props): 
       <ScrollView testID={`duel-${side}-paused`} tabIndex={0} contentContainerStyle={styles.page}>
         {body()}
       </ScrollView>
-      <View style={flex.row}>
+      <View style={[flex.row, styles.buttons]}>
         <HalfButton
           testID={`duel-${side}-resume`}
           label={text.duel.resume}
@@ -85,5 +85,6 @@ export function Paused({ duel, side, room: { tier }, cramped, onQuit }: Props): 
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', gap: half.gap, paddingBottom: half.outer },
+  page: { flexGrow: 1, justifyContent: 'center', gap: half.gap },
+  buttons: { marginTop: half.outer },
 });

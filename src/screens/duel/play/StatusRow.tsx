@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { typeOf } from '../../../rules/duel/fit';
-import { currentRound, isFinalRound, rivalOf } from '../../../rules/duel/match';
+import { currentRound, isFinalRound, rivalOf, type Player } from '../../../rules/duel/match';
 import { isRight, revealedRounds, scoresOf } from '../../../rules/duel/score';
 import * as text from '../../../text';
 import { colors, flex, radius, space, type Tone } from '../../../theme';
 import { playerColors } from '../../../theme/duel';
 import type { IconName } from '../../../theme/icons';
 import { Pop } from '../Pop';
+import type { Side } from './facing';
 import type { Seat } from './seat';
 import { resultOf } from './words';
 
@@ -76,30 +77,44 @@ function Status({ duel: { match, setup }, player, side, room }: Seat): ReactNode
   );
 }
 
+interface ScoreProps {
+  name: string;
+  score: number;
+  player: Player;
+  side: Side;
+  size: number;
+}
+
+const Score = memo(function Score({ name, score, player, side, size }: ScoreProps): ReactNode {
+  const type = typeOf(size);
+  const { strong, car } = playerColors[player];
+  return (
+    <View style={styles.player}>
+      <Text testID={`duel-${side}-name`} variant="action" numberOfLines={1} fixed={type} style={{ color: strong }}>
+        {name}
+      </Text>
+      <Pop
+        key={score}
+        accessible
+        role="img"
+        aria-label={text.duel.points(score)}
+        style={[styles.pill, { backgroundColor: car }]}
+      >
+        <Text testID={`duel-${side}-score`} variant="action" tone="primary" fixed={type}>
+          {score}
+        </Text>
+      </Pop>
+    </View>
+  );
+});
+
 /** Whose half this is, their score, and how their round stands. */
 export function StatusRow(seat: Seat): ReactNode {
   const { duel, player, side, room } = seat;
   const score = scoresOf(revealedRounds(duel.match))[player];
-  const type = typeOf(room.tier.label + 1);
-  const { strong, car } = playerColors[player];
   return (
     <View style={[flex.row, flex.between, { height: room.tier.status }]}>
-      <View style={styles.player}>
-        <Text testID={`duel-${side}-name`} variant="action" numberOfLines={1} fixed={type} style={{ color: strong }}>
-          {duel.setup.names[player]}
-        </Text>
-        <Pop
-          key={score}
-          accessible
-          role="img"
-          aria-label={text.duel.points(score)}
-          style={[styles.pill, { backgroundColor: car }]}
-        >
-          <Text testID={`duel-${side}-score`} variant="action" tone="primary" fixed={type}>
-            {score}
-          </Text>
-        </Pop>
-      </View>
+      <Score name={duel.setup.names[player]} score={score} player={player} side={side} size={room.tier.label + 1} />
       <Status {...seat} />
     </View>
   );
