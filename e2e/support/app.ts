@@ -133,7 +133,8 @@ export class App {
           .map((a) => a.finished),
       ),
     );
-    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    // The app has no frames. In legacy mode axe opens no second page, whose closing would race a stopped clock.
+    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
   }
