@@ -1,15 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Text } from './Text';
 
 /** Has a screen reader speak each new message. Keep it mounted: a browser speaks only changes to a live region. */
-export function Announcer({ message }: { message: string }): ReactNode {
+export function Announcer(props: { message: string }): ReactNode {
+  // What is seen is drawn first.
+  const message = useDeferredValue(props.message);
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
     Platform.OS === 'web' && (
-      <Text role="status" style={styles.unseen}>
+      <Text role="status" numberOfLines={1} style={styles.unseen}>
         {message}
       </Text>
     )

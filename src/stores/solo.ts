@@ -70,7 +70,7 @@ export const answerQuestion =
     const session = dispatch(update(place, (active) => answer(active, bankOf(active), tap)));
     if (!session) return;
     // Starting a sound costs a few milliseconds, which the frame that shows the answer should not wait for.
-    setTimeout(() => dispatch(playCue(cueFor(session))));
+    requestAnimationFrame(() => setTimeout(() => dispatch(playCue(cueFor(session)))));
   };
 
 /** Quits whatever holds the slot and starts afresh. The state must be open. False if there is nothing to ask. */

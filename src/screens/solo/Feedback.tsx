@@ -1,5 +1,5 @@
-import { Activity, memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Announcer } from '../../components/Announcer';
 import { Pill } from '../../components/Pill';
 import { Explanation } from '../../components/question/Explanation';
@@ -34,38 +34,46 @@ interface Props {
   onShown: (top: number) => void;
 }
 
-/** Rendered out of sight while the learner reads the question, so that a tap has only to show it. */
+/** Laid out in a box of no height while the learner reads the question, so that a tap has only to open the box. */
 export function Feedback({ session, question, onShown }: Props): ReactNode {
   const chosen = useAnswer(session);
   const streak = useLatest(session, streakOf);
   const answered = chosen !== null;
   const right = chosen === question.correctIndex;
   const verdict = right ? text.question.right : text.question.notQuite;
+  // A new question paints first, and its explanation is prepared after.
+  const prepared = useDeferredValue(question, null) === question;
   return (
     <>
-      <Activity key={question.id} mode={answered ? 'visible' : 'hidden'}>
-        <View
-          testID={answered ? 'explanation' : undefined}
-          onLayout={({ nativeEvent }) => answered && onShown(nativeEvent.layout.y - space.sm)}
-          style={[surfaces.inset, flex.tight]}
-        >
-          <View style={[flex.wrap, styles.verdict]}>
-            <Text variant="action" tone={right ? 'right' : 'wrong'}>
-              {answered && verdict}
-            </Text>
-            {streak >= SHORTEST_STREAK && (
-              <Pill icon="flame" label={text.quiz.streak(streak)} tone="onAccentFill" fill="accentFill" />
-            )}
+      <View
+        key={question.id}
+        testID={answered ? 'explanation' : undefined}
+        aria-hidden={!answered}
+        onLayout={({ nativeEvent }) => answered && onShown(nativeEvent.layout.y - space.sm)}
+        style={!answered && styles.shut}
+      >
+        {(prepared || answered) && (
+          <View style={[surfaces.inset, flex.tight]}>
+            <View style={[flex.wrap, styles.verdict]}>
+              <Text variant="action" tone={right ? 'right' : 'wrong'}>
+                {answered && verdict}
+              </Text>
+              {streak >= SHORTEST_STREAK && (
+                <Pill icon="flame" label={text.quiz.streak(streak)} tone="onAccentFill" fill="accentFill" />
+              )}
+            </View>
+            <Reason question={question} />
           </View>
-          <Reason question={question} />
-        </View>
-      </Activity>
+        )}
+      </View>
       <Announcer message={answered ? `${verdict}. ${right ? question.explanation : spokenAnswer(question)}` : ''} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // A browser needs `visibility` to keep the keyboard out. A phone ignores it.
+  shut: { height: 0, overflow: 'hidden', visibility: 'hidden' } as ViewStyle,
   verdict: { minHeight: space.xl, marginTop: -space.hair * 2, marginRight: 2 * size.target - space.sm },
   tools: { position: 'absolute', top: space.hair * 2, right: space.xs, flexDirection: 'row' },
 });
