@@ -1,11 +1,11 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { StateCode } from '../rules/bank/states';
 import type { Learner } from '../rules/study/progress';
 import { selectLearner } from '../stores/progress';
-import { useAppSelector } from './useStore';
+import { useFocusedSelector, useReturns } from './useFocusedSelector';
 
 const REFRESH_MS = 30_000;
 
@@ -23,8 +23,8 @@ export function useLearner(code: StateCode): Learner {
       };
     }, []),
   );
-  const focused = useIsFocused();
-  const timeless = useAppSelector((state) => selectLearner(state, code, 0), shallowEqual);
+  const returns = useReturns();
+  const timeless = useFocusedSelector((state) => selectLearner(state, code, 0), shallowEqual);
   // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/purity -- these are what make the time stale
-  return useMemo(() => ({ ...timeless, now: Date.now() }), [timeless, tick, focused]);
+  return useMemo(() => ({ ...timeless, now: Date.now() }), [timeless, tick, returns]);
 }
