@@ -10,9 +10,9 @@ import { Text } from './Text';
 interface Props {
   title: string;
   body: string;
-  actions: { label: string; kind?: ButtonKind; onPress: () => void }[];
+  actions: { label: string; kind?: ButtonKind; staysOpen?: boolean; onPress: () => void }[];
   closeLabel?: string;
-  /** Called before any action, too. */
+  /** Also called before an action, unless that one stays open. */
   onClose: () => void;
 }
 
@@ -26,13 +26,13 @@ export const Dialog = ({ title, body, actions, closeLabel = text.common.cancel, 
         <Text tone="secondary" centre style={styles.body}>
           {body}
         </Text>
-        {actions.map(({ label, kind = 'secondary', onPress }) => (
+        {actions.map(({ label, kind = 'secondary', staysOpen, onPress }) => (
           <Button
             key={label}
             label={label}
             kind={kind}
             onPress={() => {
-              onClose();
+              if (!staysOpen) onClose();
               onPress();
             }}
           />

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../theme';
 import { Press } from './Press';
+
+const InModal = createContext(false);
 
 interface Props {
   label: string;
@@ -11,13 +13,21 @@ interface Props {
 }
 
 /** Dims the screen under a sheet or a dialog. A tap outside, Back and Escape all close it. */
-export const Overlay = ({ label, onClose, style, children }: Props): ReactNode => (
-  <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-    <View style={[styles.scrim, style]}>
+export function Overlay({ label, onClose, style, children }: Props): ReactNode {
+  // iOS can be left stuck when two modals close at once, so an overlay within another shares its modal.
+  const nested = useContext(InModal);
+  const layer = (
+    <View style={[StyleSheet.absoluteFill, styles.layer, !nested && styles.scrim, style]}>
       <Press role="none" aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       {children}
     </View>
-  </Modal>
-);
+  );
+  if (nested) return layer;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <InModal value>{layer}</InModal>
+    </Modal>
+  );
+}
 
-const styles = StyleSheet.create({ scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim } });
+const styles = StyleSheet.create({ layer: { alignItems: 'center' }, scrim: { backgroundColor: colors.scrim } });

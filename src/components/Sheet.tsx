@@ -12,25 +12,29 @@ interface Props {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** Takes the sheet's place while it is there. */
+  dialog?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+export function Sheet({ title, onClose, footer, dialog, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} style={{ justifyContent: 'flex-end', paddingTop: insets.top + space.lg }}>
-      <FadeUp style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
-        <View style={[flex.row, styles.edge]}>
-          <Text role="heading" variant="subtitle" style={flex.grow}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={text.common.close} onPress={onClose} />
-        </View>
-        <ScrollView tabIndex={0} contentContainerStyle={[flex.loose, styles.edge]}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={[flex.stack, styles.edge]}>{footer}</View> : null}
-      </FadeUp>
+      {dialog ?? (
+        <FadeUp style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
+          <View style={[flex.row, styles.edge]}>
+            <Text role="heading" variant="subtitle" style={flex.grow}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={text.common.close} onPress={onClose} />
+          </View>
+          <ScrollView tabIndex={0} contentContainerStyle={[flex.loose, styles.edge]}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={[flex.stack, styles.edge]}>{footer}</View> : null}
+        </FadeUp>
+      )}
     </Overlay>
   );
 }

@@ -58,8 +58,11 @@ export function ReadButton({ words }: { words: string }): ReactNode {
 
 export function FlagButton({ question }: { question: Question }): ReactNode {
   const [asking, setAsking] = useState(false);
-  const share = () =>
-    shareText(text.question.flagMessage(question.id, question.text, question.choices)).then(showShareOutcome);
+  // On iOS the share sheet rests on the dialog, and would close with it.
+  async function share(): Promise<void> {
+    showShareOutcome(await shareText(text.question.flagMessage(question.id, question.text, question.choices)));
+    setAsking(false);
+  }
   return (
     <>
       <IconButton bare icon="flag-outline" label={text.question.flag} onPress={() => setAsking(true)} />
@@ -67,7 +70,7 @@ export function FlagButton({ question }: { question: Question }): ReactNode {
         <Dialog
           title={text.question.flagTitle}
           body={text.question.flagBody(question.id)}
-          actions={[{ label: text.question.flagShare, kind: 'primary', onPress: share }]}
+          actions={[{ label: text.question.flagShare, kind: 'primary', staysOpen: true, onPress: share }]}
           onClose={() => setAsking(false)}
         />
       )}

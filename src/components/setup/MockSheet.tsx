@@ -34,7 +34,7 @@ export function MockSheet({ bank: { state }, onClose }: SetupSheetProps): ReactN
     </>
   );
   return (
-    <Sheet title={text.setup.mockTitle} onClose={onClose} footer={footer}>
+    <Sheet title={text.setup.mockTitle} onClose={onClose} footer={footer} dialog={dialog}>
       <Options
         label={text.setup.age}
         options={[false, true]}
@@ -50,7 +50,6 @@ export function MockSheet({ bank: { state }, onClose }: SetupSheetProps): ReactN
         <Text>{text.setup.mockRules}</Text>
         <Text variant="detail">{`${text.common.passMark(state)}. ${state.lengthOfficial ? text.setup.mockMixOurs : text.setup.mockUnofficial}`}</Text>
       </View>
-      {dialog}
     </Sheet>
   );
 }

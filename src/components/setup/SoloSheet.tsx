@@ -38,7 +38,7 @@ export function SoloSheet({ bank, onClose }: SetupSheetProps): ReactNode {
     </>
   );
   return (
-    <Sheet title={text.setup.title} onClose={onClose} footer={footer}>
+    <Sheet title={text.setup.title} onClose={onClose} footer={footer} dialog={dialog}>
       <Options
         label={text.setup.length}
         options={LENGTHS}
@@ -47,7 +47,6 @@ export function SoloSheet({ bank, onClose }: SetupSheetProps): ReactNode {
         onChange={setCount}
       />
       <SubjectOptions bank={bank} value={subject} onChange={setSubject} />
-      {dialog}
     </Sheet>
   );
 }

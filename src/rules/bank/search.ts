@@ -14,6 +14,7 @@ const fold = (text: string): string =>
 export function createSearch<T>(items: readonly T[], textOf: (item: T) => string): (query: string) => T[] {
   let index: { item: T; text: string }[] | undefined;
   return (query) => {
+    if (!query.trim()) return [...items];
     index ??= items.map((item) => ({ item, text: ` ${fold(textOf(item))}` }));
     const phrase = fold(query.slice(0, MAX_QUERY_LENGTH));
     // "signs" and "buses" should find "sign" and "bus" too.

@@ -56,6 +56,7 @@ export function Breakdown({ bank, session }: { bank: Bank; session: SoloSession 
     <Screen title={fromHistory ? text.results.title : undefined} scroll={false} footer={!large && actions}>
       <FlatList
         tabIndex={0}
+        initialNumToRender={4}
         contentContainerStyle={screenStyles.content}
         data={showRight ? [...missed, ...right] : missed}
         keyExtractor={({ question }) => question.id}

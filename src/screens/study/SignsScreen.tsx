@@ -46,7 +46,8 @@ function Signs({ bank }: BankProps): ReactNode {
         key={columns}
         data={shown}
         numColumns={columns}
-        initialNumToRender={5}
+        initialNumToRender={4}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={screenStyles.content}
