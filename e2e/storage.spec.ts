@@ -1,4 +1,5 @@
 import { seededStorage } from '../src/services/storage/testing/seededStorage';
+import formatOne from './fixtures/format-1.json';
 import { App } from './support/app';
 import { expect, test } from './support/test';
 
@@ -112,4 +113,28 @@ test('a warning comes before storage fills', async ({ app }) => {
   await app.tap('home-primary');
   await app.finish();
   await expect(app.text(/nearly full/)).toBeVisible();
+});
+
+test('what format 1 stored opens whole', async ({ app, page }) => {
+  await page.clock.install({ time: new Date('2027-01-06T12:00:00Z') });
+  await app.store(formatOne);
+  await app.open();
+  await expect(app.text('New York')).toBeVisible();
+  await expect(app.id('home-primary')).toContainText('Question 2 of 10 · 1 right so far');
+  await app.press(/Change state/);
+  await app.tap('state-CA');
+  await expect(app.id('home-mock')).toContainText('1 of 36 answered');
+  await expect(app.id('home-review')).toContainText('8 questions are due');
+  await app.press('History');
+  await expect(app.id('history-row')).toContainText([/Retry.*Quit after 1/, /20%Fail/]);
+  await app.press(/Practice/);
+  await expect(app.text('8 to review')).toBeVisible();
+  await app.open('/saved');
+  await expect(app.id('reviewed')).toHaveCount(1);
+  await app.open('/readiness');
+  await expect(page.getByLabel('Test date')).toHaveValue('2027-02-01');
+  await app.open('/settings');
+  await expect(page.getByLabel('Default display name')).toHaveValue('Zoë');
+  await expect(page.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+  expect(Object.keys(await app.storage()).sort()).toEqual(Object.keys(formatOne));
 });

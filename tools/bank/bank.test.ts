@@ -12,6 +12,7 @@ import { TOPICS } from '../../src/rules/bank/topics';
 import { allowedIn, askedIn, coverageOf } from './coverage';
 import { copiedFrom, faultsOf } from './faults';
 import { guess, isTooGood } from './guessers';
+import { brokenIds } from './released';
 
 /** What each bank covers now. Raise these as it grows. */
 const FLOORS = {
@@ -83,6 +84,15 @@ test('no two states key the same question and choices differently', () => {
       return keys.get(asked) !== choices[correctIndex];
     });
   expect(clashes.map(({ id }) => id)).toEqual([]);
+});
+
+test('every released id is still there, with its choices and key', () => {
+  const [first, second, ...rest] = Object.values(BANKS).flat();
+  expect(brokenIds([first, second, ...rest])).toEqual([]);
+  expect(brokenIds([{ ...second, correctIndex: (second.correctIndex + 1) % 3 }, ...rest])).toEqual([
+    first.id,
+    second.id,
+  ]);
 });
 
 describe('the check itself', () => {

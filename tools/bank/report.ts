@@ -5,15 +5,16 @@ import { STATE_CODES, STATES } from '../../src/rules/bank/states';
 import { allowedIn, askedIn, coverageOf } from './coverage';
 import { copiedFrom, faultsOf } from './faults';
 import { guess } from './guessers';
+import { markReleased } from './released';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { rules: { type: 'boolean' }, handbook: { type: 'string' } },
+  options: { rules: { type: 'boolean' }, handbook: { type: 'string' }, release: { type: 'boolean' } },
 });
 const wanted = positionals.map((code) => code.toUpperCase());
 const codes = STATE_CODES.filter((code) => !wanted.length || wanted.includes(code));
 if (codes.length < new Set(wanted).size) {
-  console.error(`Usage: npm run bank -- [${STATE_CODES.join('|')}] [--rules] [--handbook FILE]`);
+  console.error(`Usage: npm run bank -- [${STATE_CODES.join('|')}] [--rules] [--handbook FILE] [--release]`);
   process.exit(2);
 }
 
@@ -39,3 +40,5 @@ for (const code of codes) {
   console.log(`  Faults: ${faults.join('\n    ') || 'none'}`);
   if (faults.length) process.exitCode = 1;
 }
+
+if (values.release && !process.exitCode) markReleased(Object.values(BANKS).flat());
