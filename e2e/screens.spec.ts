@@ -99,6 +99,7 @@ test('a wrong or mangled address opens something that leads on', async ({ app })
     '/results?session=settings',
     '/results?session=session:%00',
     '/quiz?code=ZZ',
+    '/%71uiz',
   ]) {
     await app.open(path);
     await expect(app.id('home-primary').or(app.button('Home'))).toBeVisible();

@@ -1,6 +1,6 @@
 import { BANKS } from '../content';
 import { expect, test } from './support/test';
-import { doubleTap } from './support/touch';
+import { doubleTap, swipeLeft } from './support/touch';
 
 test.beforeEach(({ app }) => app.open());
 
@@ -88,6 +88,23 @@ test('the keys 1 to 4 and Enter work, a streak shows, and feedback is announced'
     await page.keyboard.press('Enter');
   }
   await expect(app.id('score')).toHaveText('3 right · 100%');
+});
+
+test('Space and Enter each work a switch once', async ({ app, page }) => {
+  await app.press('Settings');
+  const sound = page.getByRole('switch', { name: 'Sound' });
+  await sound.press('Space');
+  await expect(sound).not.toBeChecked();
+  await sound.press('Enter');
+  await expect(sound).toBeChecked();
+});
+
+test('a finger that slides off a choice does not answer', async ({ app }) => {
+  await app.tap('home-primary');
+  await swipeLeft(app.id('choice-1'), 60);
+  await expect(app.id('score')).toHaveText('0 right');
+  await app.answer(true);
+  await expect(app.id('score')).toHaveText('1 right · 100%');
 });
 
 test('on a small phone the explanation scrolls into view and Next stays put', async ({ app, page }) => {

@@ -42,6 +42,11 @@ test('the mock sheet remembers an adult, who gets 36 questions', async ({ app })
   await app.press('All questions');
   await app.press('Question 36, blank');
   await expect(app.id('progress')).toHaveText('36 of 36');
+  await app.press('All questions');
+  await app.press('Finish test');
+  await app.press('Go to the first blank');
+  await expect(app.id('progress')).toHaveText('1 of 36');
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('mistakes fall due, come back in practice and review, and leave once answered right later', async ({

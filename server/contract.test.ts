@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import type { ClientMessage } from '../src/rules/live/messages';
 import { BANK_SIZE, choice, EXPLANATION, testId } from '../src/rules/live/testing/fixtures';
-import { isCode } from '../src/rules/names';
+
 import { create, gather, type Caller } from './testing/caller';
 import { fakeServer, realServer, type Backend } from './testing/harness';
 
@@ -37,7 +37,7 @@ describe.each<[string, () => Promise<Backend>]>([
   test('the lobby lists everyone, and tells each who they are', async () => {
     const { host, second } = await room(3);
     const lobby = second.last('lobby')!;
-    expect(isCode(lobby.code)).toBe(true);
+    expect(lobby.code).toMatch(/^[A-HJKMNP-Z2-9]{6}$/);
     expect(lobby).toMatchObject({
       stateCode: 'NY',
       timerSec: 10,

@@ -12,7 +12,7 @@ const onPath = (names: string[]): string[] =>
       .map((folder) => join(folder, name)),
   );
 
-export const findBrowser = (): string | undefined =>
+const findBrowser = (): string | undefined =>
   process.env.CHROMIUM_PATH ?? [...onPath(NAMES), chromium.executablePath()].find((path) => existsSync(path));
 
 export function ensureBrowser(): void {

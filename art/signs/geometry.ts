@@ -1,6 +1,6 @@
 export type Point = readonly [x: number, y: number];
 
-export const radians = (degrees: number) => (degrees * Math.PI) / 180;
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** The point at `radius` from the middle of a sign, on a compass `bearing` (0 is up, 90 is right). */
 export const polar = (radius: number, bearing: number): Point => [

@@ -1,14 +1,13 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { Text } from './Text';
 
 /** Has a screen reader speak each new message. Keep it mounted: a browser speaks only changes to a live region. */
 export function Announcer(props: { message: string }): ReactNode {
   // What is seen is drawn first.
   const message = useDeferredValue(props.message);
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnounce(message);
   return (
     Platform.OS === 'web' && (
       <Text role="status" numberOfLines={1} style={styles.unseen}>

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { colors, flex, radius, size, space } from '../theme';
 import { Heading, Text, textStyles } from './Text';
 
@@ -20,7 +21,7 @@ export const Field = ({ label, hint, error, style, ...rest }: Props): ReactNode 
       aria-invalid={!!error}
       autoCorrect={false}
       placeholderTextColor={colors.secondary}
-      style={[textStyles.input, fieldStyles.input, !!error && fieldStyles.invalid, style]}
+      style={[textStyles.input, styles.input, !!error && styles.invalid, style]}
       {...rest}
     />
     <FieldNote hint={hint} error={error} />
@@ -28,6 +29,7 @@ export const Field = ({ label, hint, error, style, ...rest }: Props): ReactNode 
 );
 
 export function FieldNote({ hint, error }: Pick<Props, 'hint' | 'error'>): ReactNode {
+  useAnnounce(error);
   if (!error) return hint ? <Text variant="detail">{hint}</Text> : null;
   return (
     <Text role="alert" variant="detail" tone="wrong">
@@ -36,7 +38,7 @@ export function FieldNote({ hint, error }: Pick<Props, 'hint' | 'error'>): React
   );
 }
 
-export const fieldStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   input: {
     minHeight: size.target + 6,
     paddingHorizontal: space.md,

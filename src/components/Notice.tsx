@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnounce } from '../hooks/useAnnounce';
 import { colors, flex, radius, space, type Tone } from '../theme';
 import type { IconName } from '../theme/icons';
 import { Icon } from './Icon';
@@ -24,6 +25,7 @@ interface Props {
 /** An inline message. */
 export function Notice({ kind = 'info', icon, message, children }: Props): ReactNode {
   const look = LOOKS[kind];
+  useAnnounce(message);
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}

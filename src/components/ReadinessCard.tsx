@@ -19,7 +19,8 @@ function Estimate({
   readiness: Exclude<Readiness, { stage: 'unknown' }>;
 }): ReactNode {
   const { stage, expectedPct, bestGain } = readiness;
-  const advice = stage === 'ready' ? text.readiness.readyAdvice : text.readiness.gain(text.subjects[bestGain]);
+  const gain = text.readiness.gain(text.subjects[bestGain]);
+  const advice = { far: gain, close: `${gain} ${text.readiness.tryMock}`, ready: text.readiness.readyAdvice }[stage];
   const large = useLargeText();
   return (
     <View style={large ? flex.stack : flex.row}>

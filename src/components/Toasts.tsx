@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import * as text from '../text';
@@ -7,8 +7,10 @@ import { flex, radius, space, surfaces } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const showToast = (message: string, kind: 'error' | 'success' = 'error'): void =>
+export function showToast(message: string, kind: 'error' | 'success' = 'error'): void {
   Toast.show({ type: 'card', text1: message, props: { kind } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
 export function showShareOutcome(outcome: 'shared' | 'copied' | 'failed'): void {
   if (outcome === 'copied') showToast(text.common.copied, 'success');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { motion } from '../theme/motion';
 import type { FadeUpProps, ShakeProps, SpringyProps } from './motion';
@@ -23,9 +23,17 @@ const styles = StyleSheet.create({
   shake: { animationKeyframes: [Object.fromEntries(shakeFrames)], animationDuration: `${motion.shakeMs}ms` },
 } as unknown as Record<'springy' | 'pressed' | 'fadeUp' | 'shake', ViewStyle>);
 
+/** react-native-web gives Space only to buttons, though a switch and a radio take it too. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 export const Springy = ({ style, onLift, ...rest }: SpringyProps): ReactNode => (
   <Pressable
     style={({ pressed }) => [styles.springy, style, pressed && styles.pressed]}
+    {...(rest.role !== 'button' && { onKeyDown: clickOnSpace })}
     {...(onLift && !rest.disabled && rest.onPress && pressOnLift(rest.onPress))}
     {...rest}
   />

@@ -75,6 +75,8 @@ const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
 const documentTitle = { formatter: (): string => text.common.appName };
+// From iOS 26 a drag anywhere is Back by default, which a palm in the duel or a swipe in History would set off.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
 export function AppNavigator({ fromHome }: { fromHome: boolean }): ReactNode {
@@ -92,7 +94,7 @@ export function AppNavigator({ fromHome }: { fromHome: boolean }): ReactNode {
       theme={theme}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}

@@ -2,7 +2,7 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import type { Routes } from './routes';
 
 /** These screens show something in play. Their addresses open Home, which offers Resume or Rejoin. */
-const IN_PLAY = /^\/*(quiz|room|duel\/(play|results))\b/;
+const IN_PLAY: readonly string[] = ['Quiz', 'Room', 'DuelPlay', 'DuelResults'] satisfies (keyof Routes)[];
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: ['drivingpermitquiz://'],
@@ -31,5 +31,8 @@ export const linking: LinkingOptions<Routes> = {
       Room: 'room',
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(IN_PLAY.test(path) ? '' : path, config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    return state?.routes.some(({ name }) => IN_PLAY.includes(name)) ? getStateFromPath('', config) : state;
+  },
 };

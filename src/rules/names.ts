@@ -1,6 +1,6 @@
 // Shared by the app's forms and the server. Hermes has no Intl.Segmenter, so characters are counted by pattern.
 
-export const MAX_NAME_LENGTH = 16;
+const MAX_NAME_LENGTH = 16;
 export const CODE_LENGTH = 6;
 /** No 0, O, 1, I or L, which are misread across a room. */
 export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -13,7 +13,6 @@ const UNATTACHED = /(^| )[\p{M}\u200c\u200d]+/gu;
 const STACKED_MARKS = /(\p{M}{4})\p{M}+/gu;
 const CHARACTER = /(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200c|\u200d\p{So}?)*/gu;
 const LEAVES_NO_TRACE = /\u034f|\u200c|\u200d|[\ufe00-\ufe0f]/g;
-const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 
 export const normalizeName = (typed: string): string =>
   typed
@@ -40,5 +39,3 @@ export const nameKey = (name: string): string =>
 
 /** Phone keyboards turn a hyphen into a longer dash, so every dash is dropped. */
 export const normalizeCode = (typed: string): string => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
-
-export const isCode = (typed: string): boolean => CODE.test(normalizeCode(typed));

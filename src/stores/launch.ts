@@ -94,7 +94,7 @@ export const launch = (): Thunk<Promise<void>> => async (dispatch, getState) => 
 
   const [storedId] = await Promise.all([dispatch(read(installIdShelf)), dispatch(readAccount())]);
   const installId = storedId ?? uuid();
-  if (!storedId && !getState().device.unreadable) vault.write(installIdShelf, installId);
+  if (!storedId) vault.write(installIdShelf, installId);
 
   // Home asks again, and says so, if this fails.
   await dispatch(openState(selectStateCode(getState()))).catch((error: unknown) => report('questions', error));

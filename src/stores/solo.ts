@@ -37,7 +37,7 @@ const updateAndLearn =
     dispatch(
       update(place, (before) => {
         const known = selectProgress(getState(), place.code);
-        const { progress, session } = learnFrom(change(before), bankOf(before), known);
+        const { progress, session } = learnFrom(change(before), bankOf(before), known, Date.now());
         if (progress !== known) dispatch(saveProgress(place.code, progress));
         return session;
       }),

@@ -69,6 +69,8 @@ export const results = {
     `This fails on the sign rule: you need at least ${needed} of the ${of} sign questions right.`,
   leaned: 'This session leaned on your weak spots, so it was harder than a real test.',
   retryNote: 'You had just seen these answers, so they come back later to check that they stuck.',
+  reviewNote: (minutes: number) =>
+    `A mistake clears when you get it right ${minutes} minutes or more after missing it.`,
   byTopic: 'By topic',
   studyNext: (subject: string) => `Study next: ${subject}`,
   studyNextDetail: (missed: number) => `${missed} missed here. Tap to practice it.`,

@@ -51,6 +51,7 @@ export const readiness = {
   expect: (pct: number, state: State) =>
     `Expect ${pct}%; ${state.passMarkOfficial ? 'the' : 'our'} pass mark is ${state.passMarkPct}%.`,
   gain: (subject: string) => `${subject} will gain you most.`,
+  tryMock: 'A mock test will show how close.',
   readyAdvice: 'A pass is very likely. Keep it fresh.',
   practice: (subject: string) => `Practice: ${subject}`,
   unknownTitle: 'Too early to say',
@@ -74,11 +75,11 @@ export const readiness = {
     days < 0
       ? 'Your test date has passed'
       : days === 0
-        ? 'Test day is today'
+        ? 'Test day. Good luck!'
         : days === 1
           ? 'Test is tomorrow'
           : `Test in ${days} days`,
   goal: (done: number, goal: number) =>
-    done >= goal ? `Today’s goal of ${goal} is done` : `Today’s goal: ${done} of ${goal}`,
-  pastDate: 'Set a new date, or remove it.',
+    done >= goal ? `Today’s goal of ${goal} rules is done` : `Today’s goal: ${done} of ${goal} rules`,
+  pastDate: 'Passed? Well done! If not, set a new date.',
 };

@@ -13,7 +13,7 @@ export const DECOR_FILES = {
   calendar: '1f4c5',
   bookmark: '1f516',
   magnifier: '1f50d',
-  key: '1f511',
+
   map: '1f5fa-fe0f',
   barrier: '1f6a7',
   signal: '1f6a6',

@@ -25,7 +25,7 @@ export const half = {
   outer: 8,
   gap: 5,
   pictureGap: space.sm,
-  minTarget: size.target,
+
   choicePadding: 3,
   /** A ChoiceButton's border, its side padding, and the room that it keeps for its mark. */
   choiceBorder: 1,

@@ -24,7 +24,7 @@ export const ICON_NAMES = [
   'location',
   'lock-closed',
   'pause',
-  'play',
+
   'search',
   'settings-outline',
   'share-outline',

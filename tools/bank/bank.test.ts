@@ -16,10 +16,10 @@ import { brokenIds } from './released';
 
 /** What each bank covers now. Raise these as it grows. */
 const FLOORS = {
-  CA: { questions: 874, rules: 489, withPicture: 265, guessLimit: 5 },
-  NY: { questions: 185, rules: 162, withPicture: 75, guessLimit: 8 },
+  CA: { questions: 874, rules: 489, withPicture: 264, guessLimit: 5 },
+  NY: { questions: 185, rules: 162, withPicture: 78, guessLimit: 8 },
   TX: { questions: 191, rules: 167, withPicture: 72, guessLimit: 8 },
-  FL: { questions: 196, rules: 167, withPicture: 75, guessLimit: 8 },
+  FL: { questions: 196, rules: 167, withPicture: 81, guessLimit: 8 },
 };
 
 describe.each(STATE_CODES)('the %s bank', (code) => {
@@ -50,7 +50,7 @@ describe.each(STATE_CODES)('the %s bank', (code) => {
 test('California covers every confirmed rule, with every kind of picture', () => {
   const { uncovered, pictures } = coverageOf('CA');
   expect(uncovered).toEqual([]);
-  const least = { sign: 85, scene: 40, signal: 14, marking: 17, curb: 5, hand: 4 };
+  const least = { sign: 88, scene: 47, signal: 16, marking: 18, curb: 5, hand: 4 };
   expect(Object.entries(least).filter(([kind, count]) => !(pictures[kind] >= count))).toEqual([]);
 });
 

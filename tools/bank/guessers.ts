@@ -51,28 +51,22 @@ export interface Guess {
   applies: number;
   /** Points above (or below) chance on those questions. */
   edge: number;
-  hits: string[];
-  misses: string[];
 }
 
 export function guess(questions: readonly Question[]): Guess[] {
   return Object.entries(GUESSERS).map(([name, rate]) => {
-    const hits: string[] = [];
-    const misses: string[] = [];
+    let applies = 0;
     let gain = 0;
     for (const question of questions) {
       const ratings = rate(question);
       const picks = ratings.flatMap((rating, index) => (rating === Math.max(...ratings) ? [index] : []));
       if (picks.length === ratings.length) continue;
       const hit = picks.includes(question.correctIndex);
-      (hit ? hits : misses).push(question.id);
+      applies++;
       gain += Number(hit) / picks.length - 1 / ratings.length;
     }
-    const applies = hits.length + misses.length;
-    return { name, applies, edge: applies ? (100 * gain) / applies : 0, hits, misses };
+    return { name, applies, edge: applies ? (100 * gain) / applies : 0 };
   });
 }
 
-/** A guesser that applies to a handful of questions cannot land nearer to chance than one question's worth. */
-export const isTooGood = ({ edge, applies }: Guess, limit: number): boolean =>
-  Math.abs(edge) > Math.max(limit, 100 / applies);
+export const isTooGood = ({ edge }: Guess, limit: number): boolean => Math.abs(edge) > limit;

@@ -31,8 +31,8 @@ export const QuestionSchema = v.pipe(
 );
 export type Question = v.InferOutput<typeof QuestionSchema>;
 
-export const SIGN_KINDS = ['regulatory', 'warning', 'school', 'railroad', 'work', 'guide'] as const;
-export const DIAGRAM_KINDS = ['signal', 'curb', 'hand', 'marking', 'scene'] as const;
+const SIGN_KINDS = ['regulatory', 'warning', 'school', 'railroad', 'work', 'guide'] as const;
+const DIAGRAM_KINDS = ['signal', 'curb', 'hand', 'marking', 'scene'] as const;
 
 export const SignSchema = v.strictObject({
   key: v.string(),
@@ -51,4 +51,3 @@ export const DiagramSchema = v.strictObject({
   /** Still legible at 78 pt, in half a duel screen. */
   legibleSmall: v.boolean(),
 });
-export type Diagram = v.InferOutput<typeof DiagramSchema>;

@@ -38,7 +38,6 @@ export type ClientMessage = v.InferOutput<typeof ClientMessageSchema>;
 const alias = v.string();
 
 const PlayerViewSchema = v.object({ id: alias, name: v.string(), alive: v.boolean(), connected: v.boolean() });
-export type PlayerView = v.InferOutput<typeof PlayerViewSchema>;
 
 const RoomViewSchema = v.object({
   code: v.string(),

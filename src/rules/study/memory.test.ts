@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { factKeyOf } from '../bank/bank';
+import { complete } from '../solo/session';
 import { banks, MINUTE, START, Student } from '../testing/study';
 import { DAY_MS, dayOf, daysUntil } from './days';
 import { masteryOf } from './mastery';
@@ -35,6 +36,15 @@ describe('a mistake', () => {
     expect(counts()).toEqual([3, 0]);
   });
 
+  test('is not cleared by an older right answer, in a mock that is finished later', () => {
+    const student = new Student();
+    const mock = student.answer(student.start({ kind: 'mock' }), true);
+    student.now += DAY_MS;
+    student.sit(retryOf([mock.items[0].questionId]), () => false);
+    const { progress } = learnFrom(complete(mock, banks.CA, student.now), banks.CA, student.progress, student.now);
+    expect(progress.cards).toEqual(student.progress.cards);
+  });
+
   test('stays due, and can be cleared, with the clock set back', () => {
     const { student, counts } = withMistakes(3);
     student.now -= 400 * DAY_MS;
@@ -63,12 +73,19 @@ describe('a mistake', () => {
 describe('progress', () => {
   test('takes in each answer once, however often it catches up, and a mock’s only at its end', () => {
     const student = new Student();
-    const first = learnFrom(student.answer(student.start(quickPractice()), false), banks.CA, NO_PROGRESS);
+    const first = learnFrom(student.answer(student.start(quickPractice()), false), banks.CA, NO_PROGRESS, student.now);
     expect(Object.values(first.progress.cards).map((card) => card.outcomes)).toEqual(['0']);
-    expect(learnFrom(first.session, banks.CA, first.progress).progress).toBe(first.progress);
-    expect(learnFrom(student.answer(student.start({ kind: 'mock' }), true), banks.CA, NO_PROGRESS).progress).toBe(
-      NO_PROGRESS,
-    );
+    expect(learnFrom(first.session, banks.CA, first.progress, student.now).progress).toBe(first.progress);
+    expect(
+      learnFrom(student.answer(student.start({ kind: 'mock' }), true), banks.CA, NO_PROGRESS, student.now).progress,
+    ).toBe(NO_PROGRESS);
+  });
+
+  test('is unchanged by the same session again, as after a write that half failed', () => {
+    const student = new Student();
+    const session = student.sit(quickPractice(), (_, position) => position % 2 === 0);
+    const again = { ...session, learned: 0, endedAt: student.now + DAY_MS };
+    expect(learnFrom(again, banks.CA, student.progress, again.endedAt).progress).toEqual(student.progress);
   });
 
   test('from two tabs merges whole', () => {
@@ -91,6 +108,14 @@ describe('progress', () => {
     expect([good.seen, good.mastered]).toEqual([good.total, good.total]);
     expect(guesser.mastered).toBe(0);
   });
+});
+
+test('the goal leaves the eve of the test spare, and test day is a warm-up', () => {
+  const goalWith = (days: number) =>
+    planOf(banks.CA, { ...new Student().learner, testDate: dayOf(START + days * DAY_MS) })!.goal;
+  const coreFacts = banks.CA.facts.filter((fact) => fact.questions[0].tier === 'core').length;
+  expect(goalWith(7) * 6).toBeGreaterThanOrEqual(coreFacts * 1.5);
+  expect(goalWith(0)).toBe(10);
 });
 
 test('the countdown drops by one at local midnight, on any day of the year', () => {

@@ -30,7 +30,8 @@ export function planOf(bank: Bank, { cards, adult, testDate, now }: Learner): Pl
   const unseen = before.filter((outcomes) => outcomes === '').length;
   const missed = before.filter((outcomes) => isMissed({ outcomes })).length;
   const work = Math.max(unseen * ANSWERS_PER_NEW_RULE + missed, missed / MISTAKE_SHARE);
-  const sessions = Math.max(1, Math.ceil(work / Math.max(1, daysLeft) / SESSION_LENGTH));
+  // The eve of the test is kept spare, for the mistakes made on the way. Test day asks only for a warm-up.
+  const sessions = daysLeft > 0 ? Math.max(1, Math.ceil(work / Math.max(1, daysLeft - 1) / SESSION_LENGTH)) : 1;
 
   return {
     daysLeft,

@@ -50,13 +50,20 @@ function reviewed(card: Card | undefined, questionId: string, { correct, at }: S
 const isTooSoon = (card: Card | undefined, at: number): boolean =>
   card !== undefined && at >= card.lastAt && at - card.lastAt < SETTLING_MINUTES * 60_000;
 
+/**
+ * The card already holds this answer, or a later one: a mock can be finished days after it was begun, and a write
+ * that half failed offers the same answers again. A card from the future is only a clock that was set back.
+ */
+const isOldNews = (card: Card | undefined, at: number, now: number): boolean =>
+  card !== undefined && at <= card.lastAt && card.lastAt <= now;
+
 export interface Learned {
   progress: Progress;
   session: SoloSession;
 }
 
 /** Takes in the answers that progress has not seen yet. A mock's can still change, so they wait until it ends. */
-export function learnFrom(session: SoloSession, bank: Bank, progress: Progress): Learned {
+export function learnFrom(session: SoloSession, bank: Bank, progress: Progress, now: number): Learned {
   const open = session.status === 'active';
   if (open && session.kind === 'mock') return { progress, session };
   const firstBlank = session.items.findIndex((item) => !item.answer);
@@ -68,12 +75,12 @@ export function learnFrom(session: SoloSession, bank: Bank, progress: Progress):
     if (!answer) continue;
     const key = factKeyOf(bank.byId.get(questionId)!);
     const provesNothing = answer.correct && (session.kind === 'retry' || isTooSoon(cards[key], answer.at));
-    if (!provesNothing) cards[key] = reviewed(cards[key], questionId, answer);
+    if (!provesNothing && !isOldNews(cards[key], answer.at, now)) cards[key] = reviewed(cards[key], questionId, answer);
   }
 
   const mock = session.kind === 'mock';
   const charted = session.status === 'completed' && (mock || (session.kind === 'practice' && !session.subject));
-  const added = charted ? [{ at: session.endedAt!, pct: scoreOf(session).pct, mock }] : [];
+  const added = charted ? [{ at: session.startedAt, pct: scoreOf(session).pct, mock }] : [];
   return {
     progress: { ...progress, cards, scores: withScores(progress.scores, added) },
     session: { ...session, learned },

@@ -58,7 +58,7 @@ export class Student {
       const right = policy(question, position);
       session = moveTo(right === null ? session : this.answer(session, right), position + 1);
     }
-    const learned = learnFrom(complete(session, this.bank, this.now), this.bank, this.progress);
+    const learned = learnFrom(complete(session, this.bank, this.now), this.bank, this.progress, this.now);
     this.progress = learned.progress;
     return learned.session;
   }

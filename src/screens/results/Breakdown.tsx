@@ -69,7 +69,7 @@ export function Breakdown({ bank, session }: { bank: Bank; session: SoloSession 
             {missed.length ? (
               <Heading>{text.results.toReview(missed.length)}</Heading>
             ) : (
-              <Text centre>{text.results.perfect}</Text>
+              session.status === 'completed' && <Text centre>{text.results.perfect}</Text>
             )}
           </View>
         }

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { STATES } from '../../rules/bank/states';
 import { scoreOf, timeSpentMs, verdictOf } from '../../rules/solo/results';
 import type { SoloSession } from '../../rules/solo/session';
+import { SETTLING_MINUTES } from '../../rules/study/schedule';
 import * as text from '../../text';
 import { flex, surfaces, verdictTones } from '../../theme';
 
@@ -33,6 +34,7 @@ export function Verdict({ session }: { session: SoloSession }): ReactNode {
         <Notice kind="error" message={text.results.failedSigns(state.mock.minSigns ?? 0, state.mock.mix.signs)} />
       )}
       {session.leanedOnWeakSpots && <Notice message={text.results.leaned} />}
+      {session.kind === 'review' && <Notice message={text.results.reviewNote(SETTLING_MINUTES)} />}
       {session.kind === 'retry' && <Notice message={text.results.retryNote} />}
     </FadeUp>
   );

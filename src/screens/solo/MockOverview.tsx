@@ -11,13 +11,13 @@ import { colors, flex, radius, size, space } from '../../theme';
 interface Props {
   session: SoloSession;
   onPick: (position: number) => void;
-  /** Given once nothing is blank. */
-  onFinish?: () => void;
+  onFinish: () => void;
+  dialog: ReactNode;
   onClose: () => void;
 }
 
 /** Every question of a mock as a numbered cell: filled if answered, hollow if blank. */
-export function MockOverview({ session, onPick, onFinish, onClose }: Props): ReactNode {
+export function MockOverview({ session, onPick, onFinish, dialog, onClose }: Props): ReactNode {
   function pick(position: number): void {
     onClose();
     onPick(position);
@@ -26,7 +26,8 @@ export function MockOverview({ session, onPick, onFinish, onClose }: Props): Rea
     <Sheet
       title={text.quiz.overview}
       onClose={onClose}
-      footer={onFinish && <Button label={text.quiz.finish} onPress={onFinish} />}
+      dialog={dialog}
+      footer={<Button kind="secondary" label={text.quiz.finish} onPress={onFinish} />}
     >
       <Text variant="detail">{text.home.resumeMockDetail(answeredCount(session), session.items.length)}</Text>
       <View style={flex.wrap}>

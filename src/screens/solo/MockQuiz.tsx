@@ -16,18 +16,35 @@ export function MockQuiz(props: QuizProps): ReactNode {
   const { session, onQuit, onFinish } = props;
   const { position, items } = session;
   const { question, isLast, choose, goTo, scrollRef } = useCurrentQuestion(props);
-  const [showing, setShowing] = useState<'overview' | 'blanks' | null>(null);
+  const [overview, setOverview] = useState(false);
+  const [asking, setAsking] = useState(false);
   const blanks = items.length - answeredCount(session);
-  const finish = blanks ? () => setShowing('blanks') : onFinish;
+  const finish = blanks ? () => setAsking(true) : onFinish;
   const next = isLast ? finish : () => goTo(position + 1);
   useAnswerKeys(choose, next);
+
+  function goToBlank(): void {
+    setOverview(false);
+    goTo(items.findIndex((item) => !item.answer));
+  }
+  const blanksDialog = asking ? (
+    <Dialog
+      title={text.quiz.blanksTitle(blanks)}
+      body={text.quiz.blanksBody}
+      onClose={() => setAsking(false)}
+      actions={[
+        { label: text.quiz.toBlank, kind: 'primary', onPress: goToBlank },
+        { label: text.quiz.finishAnyway, onPress: onFinish },
+      ]}
+    />
+  ) : null;
 
   return (
     <Screen
       scrollRef={scrollRef}
       header={
         <QuizHeader session={session} onQuit={onQuit}>
-          <IconButton icon="grid-outline" label={text.quiz.overview} onPress={() => setShowing('overview')} />
+          <IconButton icon="grid-outline" label={text.quiz.overview} onPress={() => setOverview(true)} />
         </QuizHeader>
       }
       footer={
@@ -48,24 +65,16 @@ export function MockQuiz(props: QuizProps): ReactNode {
       }
     >
       <QuestionBody session={session} question={question} onChoose={choose} />
-      {showing === 'overview' && (
+      {overview ? (
         <MockOverview
           session={session}
           onPick={goTo}
-          onFinish={blanks ? undefined : onFinish}
-          onClose={() => setShowing(null)}
+          onFinish={finish}
+          dialog={blanksDialog}
+          onClose={() => setOverview(false)}
         />
-      )}
-      {showing === 'blanks' && (
-        <Dialog
-          title={text.quiz.blanksTitle(blanks)}
-          body={text.quiz.blanksBody}
-          onClose={() => setShowing(null)}
-          actions={[
-            { label: text.quiz.toBlank, kind: 'primary', onPress: () => goTo(items.findIndex((item) => !item.answer)) },
-            { label: text.quiz.finishAnyway, onPress: onFinish },
-          ]}
-        />
+      ) : (
+        blanksDialog
       )}
     </Screen>
   );

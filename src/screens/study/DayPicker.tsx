@@ -19,29 +19,43 @@ export interface DayPickerProps {
 
 /** The system's own calendar: a dialog on Android, and a sheet on iOS. */
 export function DayPicker({ label, day, first, last, onChange }: DayPickerProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const calendar = {
+  // iOS reports every turn of its month wheel as a change, so its choice waits for Done.
+  const [draft, setDraft] = useState<string | null>(null);
+  const start = day && day > first ? day : first;
+  const calendar = (shown: string, onPick: (picked: string) => void) => ({
     mode: 'date' as const,
-    value: new Date(startOf(day ?? first)),
+    value: new Date(startOf(shown)),
     minimumDate: new Date(startOf(first)),
     maximumDate: new Date(startOf(last)),
-    onValueChange(_: unknown, date: Date): void {
-      setOpen(false);
-      onChange(dayOf(date.getTime()));
-    },
-  };
+    onValueChange: (_: unknown, date: Date): void => onPick(dayOf(date.getTime())),
+  });
+  function finish(): void {
+    onChange(draft);
+    setDraft(null);
+  }
   return (
     <>
       <Button
         kind="secondary"
         icon="calendar-outline"
         label={day ? dayjs(day).format(text.readiness.dateFormat) : text.readiness.pickDate}
-        onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(calendar) : setOpen(true))}
+        onPress={() =>
+          Platform.OS === 'android' ? DateTimePickerAndroid.open(calendar(start, onChange)) : setDraft(start)
+        }
         style={flex.grow}
       />
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <DateTimePicker {...calendar} display="inline" themeVariant="light" accentColor={colors.primary} />
+      {draft && (
+        <Sheet
+          title={label}
+          onClose={() => setDraft(null)}
+          footer={<Button label={text.common.done} onPress={finish} />}
+        >
+          <DateTimePicker
+            {...calendar(draft, setDraft)}
+            display="inline"
+            themeVariant="light"
+            accentColor={colors.primary}
+          />
         </Sheet>
       )}
     </>

@@ -8,7 +8,7 @@ import type { Shelf } from './vault';
 
 // Every record that the app stores. The format is in docs/architecture/storage.md.
 
-export const plainShelf = <T>(key: string, schema: v.GenericSchema<unknown, T>): Shelf<T> => ({
+const plainShelf = <T>(key: string, schema: v.GenericSchema<unknown, T>): Shelf<T> => ({
   key,
   codec: { encode: (value) => value, decode: (data) => v.parse(schema, data) },
 });

@@ -129,3 +129,13 @@ test('a stale tab cannot erase another’s answers or learning', async () => {
   expect(answeredCount(await first.read(shelfOf(start)))).toBe(2);
   expect(Object.keys((await first.read(progressShelf('CA'))).cards)).toHaveLength(10);
 });
+
+test('a record that could not be read is not overwritten by the default used in its place', async () => {
+  const backend = new MemoryBackend(new Map([['installId', '[1,"kept"]']]));
+  const vault = backend.open();
+  jest.spyOn(backend, 'multiGet').mockRejectedValueOnce(new Error('The disk is busy'));
+  await expect(vault.read(installIdShelf)).rejects.toThrow('busy');
+  vault.write(installIdShelf, 'default');
+  await vault.flush();
+  expect(await vault.read(installIdShelf)).toBe('kept');
+});

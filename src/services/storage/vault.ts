@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const RETRY_MS = 3000;
 const ASIDE = 'damaged:';
 
@@ -61,6 +61,8 @@ export function createVault(backend: Backend, notify: (event: VaultEvent) => voi
   const queued = new Map<string, Change>();
   /** What this vault last wrote with no merge. While a record still reads so, it has nothing new to merge. */
   const written = new Map<string, string>();
+  /** Records that could not be read. The app is using a default in their place, which must not overwrite them. */
+  const unread = new Set<string>();
   let flushing: Promise<void> | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -81,6 +83,7 @@ export function createVault(backend: Backend, notify: (event: VaultEvent) => voi
         notify({ type: 'damaged', error: stored.error });
       }
       if (value === null) removals.push(key);
+      else if (stored.is === 'sound' && !codec.merge && unread.has(key)) continue;
       else if (stored.is === 'sound' && codec.merge && !replaces)
         writes.push([key, seal(codec, codec.merge(stored.value, value))]);
       else writes.push([key, written.set(key, seal(codec, value)).get(key)!]);
@@ -117,10 +120,21 @@ export function createVault(backend: Backend, notify: (event: VaultEvent) => voi
     void flush();
   }
 
+  async function rawsOf(keys: string[]): Promise<Map<string, string | null>> {
+    try {
+      const raws = new Map(keys.length ? await backend.multiGet(keys) : []);
+      for (const key of keys) unread.delete(key);
+      return raws;
+    } catch (error) {
+      for (const key of keys) unread.add(key);
+      throw error;
+    }
+  }
+
   /** Null stands for a record that is absent, damaged or from a newer version. Queued changes are seen. */
   async function readAll<T>(shelves: readonly Shelf<T>[]): Promise<(T | null)[]> {
     const owedBefore = new Map(queued);
-    const raws = new Map(shelves.length ? await backend.multiGet(shelves.map(({ key }) => key)) : []);
+    const raws = await rawsOf(shelves.map(({ key }) => key));
     return shelves.map((shelf) => {
       const owed = queued.get(shelf.key) ?? owedBefore.get(shelf.key);
       if (owed) return owed.value as T | null;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient } from '../../../components/Gradient';
 import { Decor } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../hooks/useTextScale';
 import { PLAYERS } from '../../../rules/duel/match';
 import { leaderOf, scoresOf } from '../../../rules/duel/score';
 import { winsOf, type Duel } from '../../../stores/duel';
@@ -17,6 +18,7 @@ export function Podium({ duel }: { duel: Duel }): ReactNode {
   const { names } = duel.setup;
   const scores = scoresOf(duel.match.rounds);
   const winner = leaderOf(scores);
+  const large = useLargeText();
   const wins = winsOf(duel);
   return (
     <View style={[surfaces.lifted, flex.tight, styles.card]}>
@@ -30,9 +32,9 @@ export function Podium({ duel }: { duel: Duel }): ReactNode {
       <Text tone="onPrimarySoft" centre>
         {text.duelResults.margin(Math.abs(scores[0] - scores[1]))}
       </Text>
-      <View style={styles.players}>
+      <View style={[styles.players, large && styles.stacked]}>
         {PLAYERS.map((player) => (
-          <View key={player} style={[flex.grow, styles.player]}>
+          <View key={player} style={[!large && flex.grow, styles.player]}>
             <Car player={player} length={duelLook.resultCar} />
             <Text testID={`duel-score-${player}`} variant="display" style={{ color: playerColors[player].car }}>
               {scores[player]}
@@ -55,6 +57,7 @@ export function Podium({ duel }: { duel: Duel }): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: space.md, borderRadius: radius.action },
   players: { flexDirection: 'row', gap: space.sm, marginTop: space.sm },
+  stacked: { flexDirection: 'column' },
   player: { alignItems: 'center', gap: space.hair },
   name: { maxWidth: '100%' },
 });
