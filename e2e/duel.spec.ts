@@ -2,7 +2,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { App } from './support/app';
 import {
   answerBoth,
-  centreOf,
   openDuelSetup,
   playRounds,
   readHalf,
@@ -14,6 +13,7 @@ import {
   startStoppedDuel,
 } from './support/duel';
 import { expect, test } from './support/test';
+import { centreOf } from './support/touch';
 
 const toggle = (app: App, name: RegExp) => app.tap(app.page.getByRole('switch', { name }));
 
@@ -141,7 +141,7 @@ test('Back asks both players before it quits, and a double tap on Quit only asks
   await app.tap('duel-pause');
   await app.expectAccessible();
 
-  const quit = await centreOf(app, 'duel-bottom-quit');
+  const quit = await centreOf(app.id('duel-bottom-quit'));
   await fingers.tap(quit);
   await fingers.tap(quit);
   await app.tap('duel-bottom-confirm-quit');
@@ -160,7 +160,7 @@ test('the relaxed pace has no timer, and explains until both are ready', async (
   await expectOnBoth(app, 'explanation', explanation);
   await expectAccessible(app);
 
-  const ready = await centreOf(app, 'duel-bottom-ready');
+  const ready = await centreOf(app.id('duel-bottom-ready'));
   await fingers.tap(ready);
   await fingers.tap(ready);
   await skipReveal(app);

@@ -1,7 +1,6 @@
 import { seeded, shuffled } from '../src/rules/random';
 import type { App } from './support/app';
 import {
-  centreOf,
   playRounds,
   readHalf,
   skip,
@@ -13,6 +12,7 @@ import {
   type Point,
 } from './support/duel';
 import { expect, test } from './support/test';
+import { centreOf } from './support/touch';
 
 /** The choices that the reveal marks as made, top half first. */
 const selected = (app: App): Promise<string[]> =>
@@ -56,7 +56,7 @@ for (const seed of [1, 2]) {
     const random = seeded(seed);
     const pick = <T>(items: T[]): T => shuffled(items, random)[0];
     const fingers = await startStoppedDuel(app, () => app.choose('20'));
-    const background = await centreOf(app, 'duel-bottom-question');
+    const background = await centreOf(app.id('duel-bottom-question'));
 
     for (let round = 0; round < 100; round++) {
       if (round > 0 && round % 20 === 0) {
@@ -79,8 +79,8 @@ for (const seed of [1, 2]) {
 
 test('a finger may rest on a choice for most of the round', async ({ app }) => {
   const fingers = await startStoppedDuel(app);
-  const [held] = await fingers.down(await centreOf(app, 'duel-top-choice-2'));
-  await fingers.tap(await centreOf(app, 'duel-bottom-choice-0'));
+  const [held] = await fingers.down(await centreOf(app.id('duel-top-choice-2')));
+  await fingers.tap(await centreOf(app.id('duel-bottom-choice-0')));
   await skip(app, 15_000);
   await fingers.up(held);
   await expectAnswers(app, 2, 0);
@@ -88,15 +88,15 @@ test('a finger may rest on a choice for most of the round', async ({ app }) => {
 
 test('a finger held through the reveal answers nothing, and blocks nothing', async ({ app }) => {
   const fingers = await startStoppedDuel(app);
-  const [sinceQuestion] = await fingers.down(await centreOf(app, 'duel-top-choice-0'));
+  const [sinceQuestion] = await fingers.down(await centreOf(app.id('duel-top-choice-0')));
   await skip(app, 20_000);
   await expect(app.id('duel-top-result')).toHaveText('Time’s up');
-  const [sinceReveal] = await fingers.down(await centreOf(app, 'duel-bottom-choice-0'));
+  const [sinceReveal] = await fingers.down(await centreOf(app.id('duel-bottom-choice-0')));
   await skipReveal(app);
   await fingers.up(sinceReveal);
-  await fingers.tap(await centreOf(app, 'duel-bottom-choice-1'));
+  await fingers.tap(await centreOf(app.id('duel-bottom-choice-1')));
   await fingers.up(sinceQuestion);
-  await fingers.tap(await centreOf(app, 'duel-top-choice-2'));
+  await fingers.tap(await centreOf(app.id('duel-top-choice-2')));
   await expectAnswers(app, 2, 1);
 });
 
@@ -108,15 +108,15 @@ test('of two fingers in one half, the first to lift counts', async ({ app }) => 
   await fingers.up(upper);
   await expect(app.id('duel-bottom-locked')).toBeVisible();
   await expect(app.id('duel-top-locked')).toBeHidden();
-  await fingers.tap(await centreOf(app, 'duel-top-choice-1'));
+  await fingers.tap(await centreOf(app.id('duel-top-choice-1')));
   await expectAnswers(app, 1, 2);
 });
 
 test('Pause and Resume work under a resting palm', async ({ app }) => {
   const fingers = await startStoppedDuel(app);
-  await fingers.down(await centreOf(app, 'duel-top-name'));
-  await fingers.tap(await centreOf(app, 'duel-pause'));
-  await fingers.tap(await centreOf(app, 'duel-bottom-resume'));
+  await fingers.down(await centreOf(app.id('duel-top-name')));
+  await fingers.tap(await centreOf(app.id('duel-pause')));
+  await fingers.tap(await centreOf(app.id('duel-bottom-resume')));
   await expect(app.id('duel-top-count')).toHaveText('3');
 });
 
@@ -129,7 +129,7 @@ test('a long explanation in Pause scrolls under a finger, on the turned half too
     ['top', 1],
     ['bottom', -1],
   ] as const) {
-    const { x, y } = await centreOf(app, `duel-${side}-paused`);
+    const { x, y } = await centreOf(app.id(`duel-${side}-paused`));
     const [finger] = await fingers.down({ x, y });
     for (const distance of [20, 50, 80]) await fingers.move(finger, { x, y: y + towardsRoad * distance });
     await fingers.up(finger);

@@ -74,10 +74,10 @@ test.describe('acceptance', () => {
     await app.open('/history');
     await expect(app.id('history-row')).toHaveCount(3);
     const [, , last] = await app.id('history-row').allInnerTexts();
-    await swipeLeft(app.id('history-row').first(), 100);
+    await swipeLeft(app.id('history-row').first(), 130);
     await app.tap(app.id('swipe-delete').first());
     await expect(app.id('history-row')).toHaveCount(2);
-    await swipeLeft(app.id('history-row').first(), 240);
+    await swipeLeft(app.id('history-row').first(), 270);
     await expect(app.id('history-row')).toHaveCount(1);
     app = await app.killAndRelaunch();
     await app.press('History');

@@ -42,6 +42,7 @@ export class App {
   /** Taps a test id or a locator. Two quick taps on one spot would be a double tap, so those are spaced out. */
   async tap(target: string | Locator) {
     const locator = typeof target === 'string' ? this.id(target) : target;
+    await this.page.bringToFront();
     await locator.scrollIntoViewIfNeeded();
     const box = (await locator.boundingBox())!;
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];

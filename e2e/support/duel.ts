@@ -65,11 +65,6 @@ export function spotsOf(page: Page, prefix: string): Promise<(Point & { text: st
   );
 }
 
-export async function centreOf(app: App, testId: string): Promise<Point> {
-  const { x, y, width, height } = (await app.id(testId).boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 /** The question on one half, with where to touch for each choice, for the right one and for a wrong one. */
 export async function readHalf(app: App, side: Side) {
   const text = await app.id(`duel-${side}-question`).innerText();

@@ -31,7 +31,7 @@ export function Ring({ pct, size, tone = 'primary' }: RingProps): ReactNode {
           )}
         </Svg>
       </View>
-      <Text variant="display" fixed={{ size: size / 4, line: size / 3 }}>
+      <Text variant="display" fixed={{ size: size / (pct < 100 ? 4 : 4.6), line: size / 3 }}>
         {text.common.percent(pct)}
       </Text>
     </View>

@@ -8,7 +8,8 @@ export function useReturns(): number {
   const navigation = useNavigation();
   const [returns, setReturns] = useState(0);
   useEffect(() => {
-    let away = false;
+    // A typed address mounts Home already covered.
+    let away = !navigation.isFocused();
     const stops = [
       navigation.addListener('blur', () => (away = true)),
       navigation.addListener('focus', () => away && setReturns((n) => n + 1)),

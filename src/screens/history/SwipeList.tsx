@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { Icon } from '../../components/Icon';
 import { Press } from '../../components/Press';
@@ -10,7 +10,7 @@ import { colors, flex, space } from '../../theme';
 
 const OPEN_WIDTH = 88;
 /** A swipe this long deletes without a further tap. */
-const FULL_SWIPE = 170;
+const FULL_SWIPE = 160;
 
 interface Props<T> {
   items: T[];
@@ -71,7 +71,8 @@ export function SwipeList<T extends { id: string }>({ items, renderRow, onDelete
 
 const styles = StyleSheet.create({
   flush: { gap: 0 },
-  front: { backgroundColor: colors.page },
+  // A browser that took a sideways drag for a scroll would send its moves late, and even into the next swipe.
+  front: { backgroundColor: colors.page, touchAction: 'pan-y' } as ViewStyle,
   behind: { flex: 1, margin: 1, alignItems: 'flex-end', backgroundColor: colors.wrong },
   delete: { flex: 1, width: OPEN_WIDTH, gap: space.hair },
 });
