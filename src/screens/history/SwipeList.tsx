@@ -54,6 +54,8 @@ export function SwipeList<T extends { id: string }>({ items, renderRow, onDelete
         <View aria-hidden style={styles.behind}>
           <Press
             testID="swipe-delete"
+            // Straight after a flick, a browser sends no click.
+            onLift
             tabIndex={-1}
             onPress={() => onDelete(item)}
             style={[flex.centre, styles.delete]}
