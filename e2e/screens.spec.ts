@@ -83,7 +83,9 @@ test('a screen that crashes offers a way back, with the session safe', async ({ 
   await app.answer(true);
   await page.evaluate(() => {
     const { scroll } = Element.prototype;
-    Element.prototype.scroll = function () {
+    // Fails the scroll to the top that a new question makes.
+    Element.prototype.scroll = function (options) {
+      if (options.top !== 0) return scroll.call(this, options);
       Element.prototype.scroll = scroll;
       throw new Error('A fault for the test');
     };
