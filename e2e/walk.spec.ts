@@ -64,7 +64,8 @@ for (const seed of SEEDS) {
       const element = (await page.evaluateHandle((index) => window.controls[index], control.index)).asElement()!;
       if (control.isField) return element.fill(['Zoë', '  stop ', '<b>', 'ABC-234', ''][Math.floor(random() * 5)]);
       const inPractice = control.id.startsWith('choice-') && (await app.id('score').count()) > 0;
-      await element.dispatchEvent('click');
+      // A countdown can take a control away before the click.
+      if (!(await element.evaluate((target) => target.isConnected && (target.click(), true)))) return;
       if (inPractice) [answers, given] = [answers + 1, given + 1];
       if (DESTROYS.test(control.key)) answers = 0;
     }
