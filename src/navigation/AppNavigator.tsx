@@ -37,6 +37,9 @@ function behindLock<Props extends object>(
   };
 }
 
+const behindDuelLock = <Props extends object>(Content: ComponentType<Props>): ComponentType<Props> =>
+  behindLock(() => 'duel', Content);
+
 const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Home: HomeScreen,
   Quiz: behindLock<ScreenProps<'Quiz'>>(({ route }) => route.params.code, QuizScreen),
@@ -52,18 +55,9 @@ const SCREENS: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } = {
   Saved: extras.screen((m) => m.SavedScreen),
   Search: extras.screen((m) => m.SearchScreen),
   Readiness: extras.screen((m) => m.ReadinessScreen),
-  DuelSetup: behindLock(
-    () => 'duel',
-    games.screen((m) => m.DuelSetupScreen),
-  ),
-  DuelPlay: behindLock(
-    () => 'duel',
-    games.screen((m) => m.DuelPlayScreen),
-  ),
-  DuelResults: behindLock(
-    () => 'duel',
-    games.screen((m) => m.DuelResultsScreen),
-  ),
+  DuelSetup: behindDuelLock(games.screen((m) => m.DuelSetupScreen)),
+  DuelPlay: behindDuelLock(games.screen((m) => m.DuelPlayScreen)),
+  DuelResults: behindDuelLock(games.screen((m) => m.DuelResultsScreen)),
   Host: behindLock(
     () => 'host',
     games.screen((m) => m.HostScreen),

@@ -7,6 +7,9 @@ export function sumBy<T, K>(items: readonly T[], keyOf: (item: T) => K, valueOf:
   return totals;
 }
 
+export const countBy = <T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, number> =>
+  sumBy(items, keyOf, () => 1);
+
 export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
 export const percent = (part: number, whole: number): number => (whole ? Math.round((100 * part) / whole) : 0);

@@ -5,7 +5,7 @@ import signs from '../../content/signs.json';
 import { isRoadSign, subjectOf } from '../../src/rules/bank/bank';
 import type { Question } from '../../src/rules/bank/schema';
 import type { StateCode } from '../../src/rules/bank/states';
-import { sumBy } from '../../src/rules/math';
+import { countBy } from '../../src/rules/math';
 import type { Allowed } from './faults';
 
 const PICTURE_KINDS = new Map([...signs, ...diagrams].map(({ key, kind }) => [key, isRoadSign(key) ? 'sign' : kind]));
@@ -18,7 +18,7 @@ export const allowedIn = (code: StateCode): Allowed => ({
 export const askedIn = (code: StateCode): Question[] => BANKS[code].filter((question) => !question.retired);
 
 type Tally = Record<string, number>;
-const tally = <T>(items: T[], keyOf: (item: T) => string): Tally => Object.fromEntries(sumBy(items, keyOf, () => 1));
+const tally = <T>(items: T[], keyOf: (item: T) => string): Tally => Object.fromEntries(countBy(items, keyOf));
 
 export interface Coverage {
   questions: number;

@@ -2,7 +2,7 @@ import { isCore, isRoadSign, type Bank, type Fact } from '../bank/bank';
 import type { Question } from '../bank/schema';
 import type { MockFormat, State } from '../bank/states';
 import { TOPICS } from '../bank/topics';
-import { sum, sumBy } from '../math';
+import { countBy, sum, sumBy } from '../math';
 import { shuffled, weightedOrder, type Random } from '../random';
 import { questionFor, takeDistinct } from './pick';
 import type { Learner } from './progress';
@@ -19,11 +19,7 @@ export const mockLength = (format: MockFormat): number => sum(TOPICS, (topic) =>
 export function mockShares(bank: Bank, adult: boolean): Map<string, number> {
   const format = mockFormat(bank.state, adult);
   const length = mockLength(format);
-  const facets = sumBy(
-    bank.facts,
-    (fact) => fact.rule,
-    () => 1,
-  );
+  const facets = countBy(bank.facts, (fact) => fact.rule);
   // A rule of many facets counts for more than a plain rule, but for less than as many rules.
   const weightOf = ({ rule, topic, questions: [question] }: Fact): number =>
     ((isCore(question, adult) ? CORE_WEIGHT : 1) *

@@ -1,6 +1,6 @@
 import type { Bank, Fact } from '../bank/bank';
 import { TOPICS, type Subject } from '../bank/topics';
-import { chanceOfAtLeast, sum, sumBy } from '../math';
+import { chanceOfAtLeast, countBy, sum, sumBy } from '../math';
 import { neededToPass } from '../solo/results';
 import { knowledgeOf } from './knowledge';
 import { mockFormat, mockLength, mockShares } from './mock';
@@ -19,11 +19,7 @@ export type Readiness =
 
 export function readinessOf(bank: Bank, learner: Learner): Readiness {
   const seen = bank.facts.filter((fact) => learner.cards[fact.key]);
-  const seenByTopic = sumBy(
-    seen,
-    (fact) => fact.topic,
-    () => 1,
-  );
+  const seenByTopic = countBy(seen, (fact) => fact.topic);
   const evidence = sum([...seenByTopic.values()], (count) => Math.min(count, EVIDENCE_FROM_ONE_TOPIC));
   if (evidence < EVIDENCE) return { stage: 'unknown', answersNeeded: EVIDENCE - evidence };
 

@@ -94,7 +94,7 @@ export interface Run {
   errors: number[];
 }
 
-export function simulate(bank: Bank, seed: number, practice: 'adaptive' | 'random', maxAnswers = 6000): Run {
+function simulate(bank: Bank, seed: number, practice: 'adaptive' | 'random', maxAnswers = 6000): Run {
   const student = new Student(bank, seed);
   const mind = new Mind(bank, seeded(seed + 1e6));
   const mocks = Array.from({ length: MOCKS_SAMPLED }, () => drawMock(bank, student.learner, student.random));
